@@ -1,0 +1,1 @@
+"""Perron door controller."""

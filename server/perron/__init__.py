@@ -1,0 +1,1 @@
+"""Perron API server."""

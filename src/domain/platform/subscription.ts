@@ -1,0 +1,2 @@
+/** Removes the handler or timer whose registration returned this function. */
+export type Unsubscribe = () => void;
