@@ -6,11 +6,13 @@ export interface IncomingCallAlert {
   body: string;
   answerLabel: string;
   declineLabel: string;
+  /** Shown on the ongoing notification after the call is answered. */
+  endLabel: string;
   timeoutMs: number;
 }
 
 export interface CallAlertAction {
-  type: 'answer' | 'decline' | 'end';
+  type: 'answer' | 'decline' | 'end' | 'mute' | 'unmute';
   callId: string;
 }
 

@@ -1,0 +1,8 @@
+/**
+ * Keeps the process and its socket running while the app is closed, and after a reboot.
+ * It is a foreground service on Android, and does nothing on iOS, where a push wakes the app.
+ */
+export interface BackgroundConnection {
+  startConnection(): Promise<void>;
+  stopConnection(): Promise<void>;
+}
