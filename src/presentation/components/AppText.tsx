@@ -1,0 +1,35 @@
+import { Text, type TextProps } from 'react-native';
+import {
+  getMaxFontScale,
+  TEXT_STYLES,
+  type ColorName,
+  type TextVariant,
+} from '../constants';
+import { useTheme } from '../providers/ThemeProvider';
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'left' | 'center' | 'right';
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  align,
+  style,
+  ...textProps
+}: AppTextProps) {
+  const { colors } = useTheme();
+  return (
+    <Text
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
+      style={[
+        TEXT_STYLES[variant],
+        { color: colors[color], textAlign: align },
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}

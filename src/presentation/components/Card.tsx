@@ -1,0 +1,18 @@
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { RADIUS, SPACING, type ThemeColors } from '../constants';
+import { useThemedStyles } from '../hooks/useThemedStyles';
+
+export function Card({ style, ...viewProps }: ViewProps) {
+  const styles = useThemedStyles(createStyles);
+  return <View style={[styles.card, style]} {...viewProps} />;
+}
+
+const createStyles = (colors: ThemeColors) =>
+  StyleSheet.create({
+    card: {
+      padding: SPACING.lg,
+      borderRadius: RADIUS.card,
+      backgroundColor: colors.surface,
+      boxShadow: `0 1px 2px ${colors.shadow}`,
+    },
+  });

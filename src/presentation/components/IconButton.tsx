@@ -1,0 +1,54 @@
+import { StyleSheet } from 'react-native';
+import { ICON_SIZE, RADIUS, TOUCH_TARGET, type IconName } from '../constants';
+import { useTheme } from '../providers/ThemeProvider';
+import { getButtonColors, type ButtonVariant } from './Button';
+import { Icon } from './Icon';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface IconButtonProps
+  extends Omit<TouchableProps, 'children' | 'disabled'> {
+  icon: IconName;
+  /** Accessible name; it is not displayed. */
+  label: string;
+  variant?: ButtonVariant;
+  shape?: 'circle' | 'square';
+  size?: number;
+  isDisabled?: boolean;
+}
+
+export function IconButton({
+  icon,
+  label,
+  variant = 'plain',
+  shape = 'circle',
+  size = TOUCH_TARGET.phone,
+  isDisabled = false,
+  style,
+  ...touchableProps
+}: IconButtonProps) {
+  const { colors } = useTheme();
+  const { foreground, background } = getButtonColors(variant, isDisabled);
+  const iconSize = size >= TOUCH_TARGET.kiosk ? ICON_SIZE.lg : ICON_SIZE.md;
+
+  return (
+    <Touchable
+      aria-label={label}
+      disabled={isDisabled}
+      style={[
+        styles.button,
+        styles[shape],
+        { width: size, height: size, backgroundColor: colors[background] },
+        style,
+      ]}
+      {...touchableProps}
+    >
+      <Icon name={icon} size={iconSize} color={foreground} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { alignItems: 'center', justifyContent: 'center' },
+  circle: { borderRadius: RADIUS.full },
+  square: { borderRadius: RADIUS.control },
+});

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CONTENT_INSET, SPACING, TOUCH_TARGET } from '../constants';
+import { AppText } from './AppText';
+
+interface LargeHeaderProps {
+  title: string;
+  /** Usually a compact Button. It wraps below the title when both do not fit. */
+  action?: ReactNode;
+}
+
+export function LargeHeader({ title, action }: LargeHeaderProps) {
+  return (
+    <View style={styles.header}>
+      <View style={styles.title}>
+        <AppText role="heading" variant="largeTitle">
+          {title}
+        </AppText>
+      </View>
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+    paddingHorizontal: CONTENT_INSET,
+    paddingTop: SPACING.md,
+    paddingBottom: 10,
+  },
+  title: {
+    flexShrink: 1,
+    minHeight: TOUCH_TARGET.phone,
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,162 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+import {
+  SPACING,
+  type ColorName,
+  type IconName,
+  type ThemeColors,
+  type Tone,
+} from '../constants';
+import { useThemedStyles } from '../hooks/useThemedStyles';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { ICON_TILE_SIZE, IconTile } from './IconTile';
+import { ROW_CORNER_STYLES, type RowPosition } from './rowPosition';
+import { StatusDot } from './StatusDot';
+import { Touchable } from './Touchable';
+
+const ROW_PADDING = 14;
+
+interface ListRowProps extends AccessibilityProps {
+  title: string;
+  subtitle?: string;
+  subtitleColor?: ColorName;
+  /** Colour of a dot before the subtitle. */
+  dotColor?: ColorName;
+  icon?: IconName;
+  iconTone?: Tone;
+  /** A 44-point picture, in place of `icon`. */
+  leading?: ReactNode;
+  /** Secondary text at the end of the row, such as a time. */
+  value?: string;
+  /** Non-interactive content, read as part of the row. */
+  trailing?: ReactNode;
+  /** A button or toggle. It is a sibling of the pressable area, so screen readers reach both. */
+  control?: ReactNode;
+  hasChevron?: boolean;
+  /** Needed in a FlashList; omit it inside a ListGroup. */
+  position?: RowPosition;
+  onPress?(): void;
+  onLongPress?(): void;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  subtitleColor = 'textSecondary',
+  dotColor,
+  icon,
+  iconTone,
+  leading,
+  value,
+  trailing,
+  control,
+  hasChevron = false,
+  position = 'middle',
+  onPress,
+  onLongPress,
+  ...accessibilityProps
+}: ListRowProps) {
+  const styles = useThemedStyles(createStyles);
+  const leadingContent =
+    leading ?? (icon && <IconTile icon={icon} tone={iconTone} />);
+  const hasSeparator = position === 'middle' || position === 'last';
+  const hasShadow = position === 'only' || position === 'last';
+
+  const content = (
+    <>
+      {leadingContent}
+      <View style={styles.text}>
+        <AppText variant="bodyStrong">{title}</AppText>
+        {subtitle ? (
+          <View style={styles.subtitleLine}>
+            {dotColor && <StatusDot color={dotColor} />}
+            <AppText
+              variant="caption"
+              color={subtitleColor}
+              style={styles.subtitle}
+            >
+              {subtitle}
+            </AppText>
+          </View>
+        ) : null}
+      </View>
+      {value ? (
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          align="right"
+          style={styles.value}
+        >
+          {value}
+        </AppText>
+      ) : null}
+      {trailing}
+      {hasChevron && <Icon name="chevron-right" color="offline" />}
+    </>
+  );
+
+  return (
+    <View
+      style={[
+        styles.row,
+        ROW_CORNER_STYLES[position],
+        hasShadow && styles.shadow,
+      ]}
+    >
+      {hasSeparator && (
+        <View
+          style={[styles.separator, !!leadingContent && styles.insetSeparator]}
+        />
+      )}
+      {onPress || onLongPress ? (
+        <Touchable
+          onPress={onPress}
+          onLongPress={onLongPress}
+          style={styles.content}
+          {...accessibilityProps}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <View accessible style={styles.content} {...accessibilityProps}>
+          {content}
+        </View>
+      )}
+      {control}
+    </View>
+  );
+}
+
+const createStyles = (colors: ThemeColors) =>
+  StyleSheet.create({
+    row: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: SPACING.md,
+      paddingHorizontal: ROW_PADDING,
+      backgroundColor: colors.surface,
+    },
+    shadow: { boxShadow: `0 2px 2px -1px ${colors.shadow}` },
+    separator: {
+      position: 'absolute',
+      top: 0,
+      left: ROW_PADDING,
+      right: 0,
+      height: 1,
+      backgroundColor: colors.border,
+    },
+    insetSeparator: { left: ROW_PADDING + ICON_TILE_SIZE + SPACING.md },
+    content: {
+      flex: 1,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: SPACING.md,
+      minHeight: 56,
+      paddingVertical: 11,
+    },
+    text: { flex: 1 },
+    subtitleLine: { flexDirection: 'row', alignItems: 'center', gap: 5 },
+    subtitle: { flexShrink: 1 },
+    value: { maxWidth: '40%' },
+  });

@@ -1,0 +1,76 @@
+import { StyleSheet, View } from 'react-native';
+import { RADIUS, SPACING, TOUCH_TARGET, type IconName } from '../constants';
+import { useTheme } from '../providers/ThemeProvider';
+import { AppText } from './AppText';
+import { BUTTON_COLORS } from './Button';
+import { Icon } from './Icon';
+import { Touchable, type TouchableProps } from './Touchable';
+
+const PILL_ICON_SIZE = 18;
+
+interface PillProps extends Omit<TouchableProps, 'children'> {
+  label: string;
+  icon?: IconName;
+  trailingIcon?: IconName;
+  isSelected?: boolean;
+  /** Unselected look: `surface` on a screen, `tonal` on a sheet or card. */
+  variant?: 'surface' | 'tonal';
+  role?: 'button' | 'radio' | 'checkbox';
+}
+
+export function Pill({
+  label,
+  icon,
+  trailingIcon,
+  isSelected = false,
+  variant = 'surface',
+  role = 'button',
+  style,
+  ...touchableProps
+}: PillProps) {
+  const { colors } = useTheme();
+  const { foreground, background } =
+    BUTTON_COLORS[isSelected ? 'primary' : variant];
+  return (
+    <Touchable
+      role={role}
+      aria-checked={role === 'button' ? undefined : isSelected}
+      style={[styles.touchTarget, style]}
+      {...touchableProps}
+    >
+      <View style={[styles.pill, { backgroundColor: colors[background] }]}>
+        {icon && <Icon name={icon} size={PILL_ICON_SIZE} color={foreground} />}
+        <AppText
+          variant="pill"
+          color={foreground}
+          numberOfLines={1}
+          style={styles.label}
+        >
+          {label}
+        </AppText>
+        {trailingIcon && (
+          <Icon name={trailingIcon} size={PILL_ICON_SIZE} color={foreground} />
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  touchTarget: {
+    minHeight: TOUCH_TARGET.phone,
+    minWidth: TOUCH_TARGET.phone,
+    maxWidth: '100%',
+    justifyContent: 'center',
+  },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: 14,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.full,
+  },
+  label: { flexShrink: 1 },
+});

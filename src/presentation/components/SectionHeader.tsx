@@ -1,0 +1,53 @@
+import { StyleSheet, View } from 'react-native';
+import { SPACING, TOUCH_TARGET } from '../constants';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+interface SectionHeaderProps {
+  title: string;
+  variant?: 'overline' | 'headline';
+  action?: { label: string; onPress(): void };
+}
+
+export function SectionHeader({
+  title,
+  variant = 'overline',
+  action,
+}: SectionHeaderProps) {
+  return (
+    <View style={styles.header}>
+      <AppText
+        role="heading"
+        variant={variant}
+        color={variant === 'overline' ? 'textSecondary' : 'text'}
+        style={styles.title}
+      >
+        {title}
+      </AppText>
+      {action && (
+        <Touchable onPress={action.onPress} style={styles.action}>
+          <AppText variant="captionStrong" color="primary">
+            {action.label}
+          </AppText>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.xs,
+  },
+  title: { flex: 1, paddingTop: 18, paddingBottom: SPACING.sm },
+  action: {
+    minHeight: TOUCH_TARGET.phone,
+    minWidth: TOUCH_TARGET.phone,
+    paddingTop: 10,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,5 @@
+export * from './colors';
+export * from './gradients';
+export * from './icons';
+export * from './spacing';
+export * from './typography';

@@ -1,0 +1,55 @@
+import type { TextStyle } from 'react-native';
+
+export const TEXT_STYLES = {
+  kioskDisplay: {
+    fontSize: 76,
+    lineHeight: 88,
+    fontWeight: '700',
+    letterSpacing: -2,
+  },
+  kioskTitle: {
+    fontSize: 36,
+    lineHeight: 44,
+    fontWeight: '700',
+    letterSpacing: -0.5,
+  },
+  kioskBody: { fontSize: 26, lineHeight: 34, fontWeight: '400' },
+  kioskBodyStrong: { fontSize: 26, lineHeight: 34, fontWeight: '500' },
+  kioskCaption: { fontSize: 20, lineHeight: 27, fontWeight: '400' },
+  largeTitle: {
+    fontSize: 30,
+    lineHeight: 36,
+    fontWeight: '700',
+    letterSpacing: -0.5,
+  },
+  title: {
+    fontSize: 24,
+    lineHeight: 30,
+    fontWeight: '700',
+    letterSpacing: -0.3,
+  },
+  subtitle: { fontSize: 20, lineHeight: 27, fontWeight: '500' },
+  headline: { fontSize: 17, lineHeight: 23, fontWeight: '500' },
+  bodyLarge: { fontSize: 17, lineHeight: 23, fontWeight: '400' },
+  body: { fontSize: 15, lineHeight: 21, fontWeight: '400' },
+  bodyStrong: { fontSize: 15, lineHeight: 21, fontWeight: '500' },
+  pill: { fontSize: 14, lineHeight: 20, fontWeight: '500' },
+  caption: { fontSize: 13, lineHeight: 18, fontWeight: '400' },
+  captionStrong: { fontSize: 13, lineHeight: 18, fontWeight: '500' },
+  chip: { fontSize: 12, lineHeight: 16, fontWeight: '500' },
+  overline: {
+    fontSize: 12,
+    lineHeight: 16,
+    fontWeight: '500',
+    letterSpacing: 0.6,
+    textTransform: 'uppercase',
+  },
+  tab: { fontSize: 11, lineHeight: 14, fontWeight: '500' },
+} satisfies Record<string, TextStyle>;
+
+export type TextVariant = keyof typeof TEXT_STYLES;
+
+/** Titles scale less than body text, because at 200% one word would exceed a 320-point screen. */
+export function getMaxFontScale(variant: TextVariant): number {
+  return TEXT_STYLES[variant].fontSize >= TEXT_STYLES.title.fontSize ? 1.4 : 2;
+}
