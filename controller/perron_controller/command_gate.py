@@ -1,0 +1,65 @@
+"""Decides whether an unlock command may open the door: never late and never twice."""
+
+import sqlite3
+from collections.abc import Callable
+
+from perron_controller.clock import ServerClock
+from perron_controller.journal import Journal, JournalEntry
+from perron_controller.protocol import Acknowledgement, CommandResult, UnlockCommand
+
+# An id outlives its deadline, so that a backward step of the server's clock cannot revive it.
+COMMAND_ID_RETENTION_MS = 60 * 60 * 1000
+
+
+class CommandGate:
+    def __init__(
+        self,
+        database: sqlite3.Connection,
+        clock: ServerClock,
+        journal: Journal,
+        release_lock: Callable[[int], None],
+    ) -> None:
+        self._database = database
+        self._clock = clock
+        self._journal = journal
+        self._release_lock = release_lock
+
+    def execute_command(self, command: UnlockCommand) -> JournalEntry | None:
+        """Return the journaled acknowledgement of `command`, or None if it is a repeat."""
+        result = self._check_deadline(command)
+        # The commit precedes the pulse, so a crash can neither repeat nor hide an opening.
+        with self._database:
+            if not self._claim_command_id(command):
+                return None
+            entry = self._journal.append_report(
+                Acknowledgement(command_id=command.command_id, result=result)
+            )
+        if result != "opened":
+            return entry
+
+        # A commit to an SD card can stall for seconds.
+        if self._check_deadline(command) != "opened":
+            return self._journal.replace_report(
+                entry, Acknowledgement(command_id=command.command_id, result="expired")
+            )
+        self._release_lock(command.open_duration_ms)
+        return entry
+
+    def _check_deadline(self, command: UnlockCommand) -> CommandResult:
+        now_ms = self._clock.read_ms()
+        if now_ms is None:
+            return "clock_unknown"
+        return "opened" if now_ms < command.deadline_ms else "expired"
+
+    def _claim_command_id(self, command: UnlockCommand) -> bool:
+        now_ms = self._clock.read_ms()
+        if now_ms is not None:
+            self._database.execute(
+                "DELETE FROM handled_command WHERE deadline_ms < ?",
+                (now_ms - COMMAND_ID_RETENTION_MS,),
+            )
+        cursor = self._database.execute(
+            "INSERT OR IGNORE INTO handled_command VALUES (?, ?)",
+            (str(command.command_id), command.deadline_ms),
+        )
+        return cursor.rowcount == 1

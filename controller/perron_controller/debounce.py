@@ -1,0 +1,45 @@
+"""Debouncing in software, because gpiozero's mock pins ignore `bounce_time`."""
+
+from collections.abc import Iterable, Mapping
+from dataclasses import dataclass
+
+from perron_controller.config import SensorName
+
+
+@dataclass(frozen=True)
+class Edge:
+    sensor: SensorName
+    is_active: bool
+    at_ms: int
+
+
+class Debouncer:
+    """Passes an edge once its sensor has held the new state for the debounce interval."""
+
+    def __init__(
+        self, intervals_ms: Mapping[SensorName, int], initial_states: Mapping[SensorName, bool]
+    ) -> None:
+        self._intervals_ms = intervals_ms
+        self._stable_states = dict(initial_states)
+        self._pending_edges: dict[SensorName, Edge] = {}
+
+    def filter_edges(self, raw_edges: Iterable[Edge], now_ms: int) -> list[Edge]:
+        stable_edges = []
+        for edge in raw_edges:
+            stable_edges += self._pop_stable_edges(edge.at_ms)
+            if edge.is_active == self._stable_states[edge.sensor]:
+                self._pending_edges.pop(edge.sensor, None)
+            else:
+                self._pending_edges.setdefault(edge.sensor, edge)
+        return stable_edges + self._pop_stable_edges(now_ms)
+
+    def _pop_stable_edges(self, now_ms: int) -> list[Edge]:
+        stable_edges = [
+            edge
+            for edge in self._pending_edges.values()
+            if now_ms - edge.at_ms >= self._intervals_ms[edge.sensor]
+        ]
+        for edge in stable_edges:
+            self._stable_states[edge.sensor] = edge.is_active
+            del self._pending_edges[edge.sensor]
+        return stable_edges

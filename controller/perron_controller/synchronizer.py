@@ -1,0 +1,56 @@
+"""Replays the journal to the server and refreshes the offline code cache."""
+
+import asyncio
+import logging
+from contextlib import suppress
+from typing import NoReturn
+
+from perron_controller.connection import RequestRefusedError, ServerConnection
+from perron_controller.door import Door
+from perron_controller.journal import JournalEntry
+from perron_controller.protocol import CodeCacheReply
+
+logger = logging.getLogger(__name__)
+
+# Bounds how long a lost change notice leaves a revoked code in the cache.
+PASS_INTERVAL_SECONDS = 60
+INVALID_PAYLOAD_CODE = "validation_error"
+
+
+class Synchronizer:
+    def __init__(self, door: Door, connection: ServerConnection) -> None:
+        self._door = door
+        self._connection = connection
+        self._pass_requested = asyncio.Event()
+
+    def request_pass(self) -> None:
+        self._pass_requested.set()
+
+    async def run(self) -> NoReturn:
+        """Run for the lifetime of one connection."""
+        while True:
+            self._pass_requested.clear()
+            # The journal is first, so that the cache reflects the uses spent offline.
+            for entry in self._door.journal.list_entries():
+                await self.deliver_entry(entry)
+            await self._refresh_code_cache()
+            with suppress(TimeoutError):
+                async with asyncio.timeout(PASS_INTERVAL_SECONDS):
+                    await self._pass_requested.wait()
+
+    async def deliver_entry(self, entry: JournalEntry) -> None:
+        try:
+            await self._connection.send_request(entry.event_name, entry.payload)
+        except RequestRefusedError as error:
+            logger.error("Journal entry %s was not stored: %s", entry.payload, error)
+            # Only an invalid payload is certain to be refused again.
+            if error.code != INVALID_PAYLOAD_CODE:
+                return
+        self._door.journal.remove_entry(entry)
+
+    async def _refresh_code_cache(self) -> None:
+        cache = None
+        if self._door.has_keypad:
+            reply = await self._connection.send_request("controller:code-cache", {})
+            cache = CodeCacheReply.model_validate(reply).cache
+        self._door.offline_codes.replace_cache(cache)
