@@ -1,0 +1,1 @@
+"""Runs the real controller program on mock pins, for development and tests."""
