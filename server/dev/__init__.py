@@ -1,0 +1,1 @@
+"""Development tools and stand-ins. They are not part of the wheel."""

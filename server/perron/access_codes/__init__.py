@@ -1,0 +1,1 @@
+"""Guest codes and keypad lockouts."""

@@ -1,0 +1,1 @@
+"""The managers' view of unlock events."""

@@ -1,0 +1,1 @@
+"""Arrival and anomaly alerts, and their snapshots."""

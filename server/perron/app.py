@@ -1,0 +1,55 @@
+"""The ASGI application: HTTP routes, with Socket.IO mounted beside them."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from importlib.metadata import version
+
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+from starlette.routing import WebSocketRoute
+
+from perron.auth.handshake import authenticate_handshake
+from perron.core.errors import ErrorBody
+from perron.core.http_errors import add_error_handlers
+from perron.features import HTTP_ROUTERS, SOCKET_ROUTERS
+from perron.gateways import Gateways
+from perron.realtime.server import SocketServer
+from perron.runtime import Runtime
+from perron.settings import Settings
+
+
+def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
+    runtime = Runtime(settings, gateways)
+    socket_server = SocketServer(
+        runtime.context, runtime.publisher, authenticate_handshake, SOCKET_ROUTERS
+    )
+
+    @asynccontextmanager
+    async def manage_lifespan(_app: FastAPI) -> AsyncIterator[None]:
+        async with socket_server.listen_to_redis():
+            yield
+        await runtime.close_connections()
+
+    app = FastAPI(
+        title="Perron",
+        version=version("perron"),
+        lifespan=manage_lifespan,
+        max_body_size=settings.max_body_bytes,
+        # The documentation pages load scripts from a public CDN.
+        openapi_url=None,
+        generate_unique_id_function=lambda route: route.name,
+        responses={"default": {"model": ErrorBody, "description": "Error"}},
+    )
+    app.state.context = runtime.context
+    app.router.routes.append(WebSocketRoute("/socket.io/", socket_server))
+    for router in HTTP_ROUTERS:
+        app.include_router(router)
+    add_error_handlers(app)
+    if settings.cors_origins:
+        app.add_middleware(
+            CORSMiddleware,
+            allow_origins=settings.cors_origins,
+            allow_methods=["*"],
+            allow_headers=["*"],
+        )
+    return app

@@ -1,0 +1,56 @@
+"""Authentication of a Socket.IO handshake, and the rooms that each kind of peer joins."""
+
+from pydantic import ValidationError
+
+from perron.auth.callers import KioskCaller, UserCaller
+from perron.auth.device_authentication import (
+    CONTROLLER_CREDENTIAL_PREFIX,
+    KIOSK_CREDENTIAL_PREFIX,
+    authenticate_controller_credential,
+    authenticate_kiosk_credential,
+)
+from perron.auth.schemas import HandshakeAuth
+from perron.auth.user_authentication import authenticate_access_token
+from perron.context import AppContext
+from perron.core.errors import UnauthorizedError
+from perron.realtime import rooms
+from perron.realtime.socket_router import PeerKind, SocketPeer
+
+
+def _list_user_rooms(caller: UserCaller) -> list[str]:
+    members = caller.members_by_building_id.values()
+    return [
+        rooms.get_user_room(caller.user.id),
+        rooms.get_session_room(caller.user_session.id),
+        *(rooms.get_members_room(member.building.id) for member in members),
+        *(rooms.get_managers_room(member.building.id) for member in members if member.is_manager),
+    ]
+
+
+def _list_kiosk_rooms(caller: KioskCaller) -> list[str]:
+    return [
+        rooms.get_kiosk_room(caller.kiosk.id),
+        rooms.get_building_kiosks_room(caller.building.id),
+        rooms.get_entry_point_kiosks_room(caller.entry_point.id),
+    ]
+
+
+async def authenticate_handshake(
+    context: AppContext, socket_id: str, auth: object
+) -> tuple[SocketPeer, list[str]]:
+    try:
+        token = HandshakeAuth.model_validate(auth).token
+    except ValidationError as error:
+        raise UnauthorizedError("The handshake needs auth.token") from error
+
+    if token.startswith(KIOSK_CREDENTIAL_PREFIX):
+        kiosk_caller = await authenticate_kiosk_credential(context, token)
+        peer = SocketPeer(PeerKind.KIOSK, kiosk_caller.kiosk.id, socket_id)
+        return peer, _list_kiosk_rooms(kiosk_caller)
+    if token.startswith(CONTROLLER_CREDENTIAL_PREFIX):
+        controller_caller = await authenticate_controller_credential(context, token)
+        peer = SocketPeer(PeerKind.CONTROLLER, controller_caller.controller_id, socket_id)
+        return peer, [rooms.get_controller_room(controller_caller.controller_id)]
+    user_caller = await authenticate_access_token(context, token)
+    peer = SocketPeer(PeerKind.USER, user_caller.user_session.id, socket_id)
+    return peer, _list_user_rooms(user_caller)

@@ -1,0 +1,40 @@
+"""Caller loaders for socket handlers. Each checks the peer in the database again."""
+
+from sqlmodel import col
+
+from perron.auth.callers import ControllerCaller, KioskCaller, UserCaller
+from perron.auth.device_authentication import find_controller_caller, find_kiosk_caller
+from perron.auth.user_authentication import load_session_caller
+from perron.context import AppContext
+from perron.core.errors import ForbiddenError
+from perron.models.entry_point import EntryPoint
+from perron.models.kiosk import Kiosk
+from perron.realtime.socket_router import PeerKind, SocketPeer
+
+
+def _require_kind(peer: SocketPeer, expected_kind: PeerKind) -> None:
+    if peer.kind != expected_kind:
+        raise ForbiddenError(f"A {peer.kind} cannot send this event")
+
+
+async def load_user_caller(context: AppContext, peer: SocketPeer) -> UserCaller:
+    _require_kind(peer, PeerKind.USER)
+    return await load_session_caller(context, peer.id)
+
+
+async def load_kiosk_caller(context: AppContext, peer: SocketPeer) -> KioskCaller:
+    _require_kind(peer, PeerKind.KIOSK)
+    return await find_kiosk_caller(context, col(Kiosk.id) == peer.id)
+
+
+async def load_controller_caller(context: AppContext, peer: SocketPeer) -> ControllerCaller:
+    _require_kind(peer, PeerKind.CONTROLLER)
+    return await find_controller_caller(context, col(EntryPoint.controller_id) == peer.id)
+
+
+async def load_user_or_kiosk_caller(
+    context: AppContext, peer: SocketPeer
+) -> UserCaller | KioskCaller:
+    if peer.kind == PeerKind.KIOSK:
+        return await load_kiosk_caller(context, peer)
+    return await load_user_caller(context, peer)

@@ -1,0 +1,1 @@
+"""Video calls from a kiosk to a unit."""

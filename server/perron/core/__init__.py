@@ -1,0 +1,1 @@
+"""Building blocks that hold no feature logic."""

@@ -1,0 +1,28 @@
+"""Conversion of any exception to the error that a client receives."""
+
+import redis.exceptions
+import sqlalchemy.exc
+import structlog
+
+from perron.core.errors import PerronError, ServiceUnavailableError
+
+logger = structlog.stdlib.get_logger(__name__)
+
+OUTAGE_ERRORS = (
+    sqlalchemy.exc.OperationalError,
+    sqlalchemy.exc.InterfaceError,
+    sqlalchemy.exc.TimeoutError,
+    redis.exceptions.ConnectionError,
+    redis.exceptions.TimeoutError,
+)
+
+
+def to_perron_error(error: Exception) -> PerronError:
+    """Return `error` if clients may see it; otherwise log it and return a generic error."""
+    if isinstance(error, PerronError):
+        return error
+    if isinstance(error, OUTAGE_ERRORS):
+        logger.warning("backing_service_unavailable", error_type=type(error).__name__)
+        return ServiceUnavailableError("PostgreSQL or Redis is unavailable")
+    logger.error("unhandled_error", exc_info=error)
+    return PerronError("Internal server error")

@@ -1,0 +1,1 @@
+"""Device tokens, notification preferences and push delivery."""

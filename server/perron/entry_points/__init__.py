@@ -1,0 +1,1 @@
+"""Doors, garages and mailrooms."""

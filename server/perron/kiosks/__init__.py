@@ -1,0 +1,1 @@
+"""Kiosk pairing, configuration and directory."""

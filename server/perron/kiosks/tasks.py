@@ -1,0 +1,3 @@
+from perron.task_router import TaskRouter
+
+task_router = TaskRouter()

@@ -1,0 +1,1 @@
+"""Invitation, move and removal of residents and managers."""

@@ -1,0 +1,1 @@
+"""Online status of controllers and kiosks."""

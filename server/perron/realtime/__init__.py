@@ -1,0 +1,1 @@
+"""Socket.IO transport. No other package imports python-socketio."""

@@ -1,0 +1,1 @@
+"""Import of residents from a CSV file."""

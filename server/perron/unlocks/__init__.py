@@ -1,0 +1,1 @@
+"""Door commands and their access log rows."""

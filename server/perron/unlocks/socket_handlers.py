@@ -1,0 +1,3 @@
+from perron.realtime.socket_router import SocketRouter
+
+socket_router = SocketRouter()

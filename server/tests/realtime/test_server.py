@@ -1,0 +1,89 @@
+import asyncio
+from contextlib import suppress
+
+import pytest
+
+from perron.models.kiosk import KioskStatus
+from perron.realtime.events import MembershipUpdateEvent
+from perron.realtime.rooms import get_user_room
+from tests.support.factory import Login
+from tests.support.socket_client import HandshakeRefusedError
+
+
+@pytest.mark.parametrize("token", ["", "garbage", "kiosk_unknown", "controller_unknown", 7, None])
+async def test_handshake_with_an_invalid_token_is_refused(connect_socket, token):
+    with pytest.raises(HandshakeRefusedError, match="unauthorized"):
+        await connect_socket(Login(token))
+
+
+async def test_handshake_of_an_unpaired_kiosk_is_refused(connect_socket, factory, kiosk):
+    await factory.update_row(kiosk.kiosk, status=KioskStatus.UNPAIRED)
+
+    with pytest.raises(HandshakeRefusedError, match="unauthorized"):
+        await connect_socket(kiosk)
+
+
+async def test_clock_sync_returns_the_server_time(connect_socket, kiosk, clock):
+    socket = await connect_socket(kiosk)
+    clock.advance(days=3)
+
+    reply = await socket.request_data("clock:sync")
+
+    assert reply["serverTimeMs"] / 1000 == pytest.approx(clock.get_time().timestamp(), abs=60)
+
+
+@pytest.mark.parametrize("payload", ["text", 7, [1]])
+async def test_malformed_payload_gets_an_error_reply(connect_socket, resident, payload):
+    socket = await connect_socket(resident)
+
+    reply = await socket.send_event("clock:sync", payload)
+
+    assert (reply["ok"], reply["error"]["code"]) == (False, "invalid_input")
+
+
+async def test_unknown_event_gets_an_error_reply(connect_socket, resident):
+    socket = await connect_socket(resident)
+
+    reply = await socket.send_event("no:such:event")
+
+    assert reply["error"]["code"] == "not_found"
+
+
+@pytest.mark.settings(max_socket_events_per_second=2)
+async def test_events_past_the_rate_limit_are_refused(connect_socket, resident):
+    socket = await connect_socket(resident)
+
+    replies = await asyncio.gather(*(socket.send_event("clock:sync") for _ in range(20)))
+
+    assert "rate_limited" in [reply["error"]["code"] for reply in replies if not reply["ok"]]
+
+
+async def test_event_reaches_a_socket_on_another_instance(
+    context, second_server, connect_socket, resident
+):
+    socket = await connect_socket(resident, second_server)
+
+    await context.events.emit(MembershipUpdateEvent(), [get_user_room(resident.user.id)])
+
+    assert await socket.wait_for_event("membership:update") == {}
+
+
+async def test_event_for_no_rooms_reaches_nobody(context, connect_socket, resident):
+    socket = await connect_socket(resident)
+
+    await context.events.emit(MembershipUpdateEvent(), [])
+
+    await socket.flush_events()
+    assert socket.events == []
+
+
+async def test_rolled_back_transaction_publishes_nothing(context, connect_socket, resident):
+    socket = await connect_socket(resident)
+
+    with suppress(RuntimeError):
+        async with context.begin() as transaction:
+            transaction.emit(MembershipUpdateEvent(), get_user_room(resident.user.id))
+            raise RuntimeError
+
+    await socket.flush_events()
+    assert socket.events == []
