@@ -143,7 +143,20 @@ def upgrade() -> None:
         "alerts",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("building_id", sa.Uuid(), nullable=False),
-        sa.Column("audience", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "audience",
+            sa.Enum(
+                "members",
+                "managers",
+                "unit",
+                "user",
+                name="alertaudience",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("audience_id", sa.Uuid(), nullable=False),
         sa.Column("entry_point_id", sa.Uuid(), nullable=False),
         sa.Column("entry_point_name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column(
@@ -184,6 +197,7 @@ def upgrade() -> None:
         sa.Column("code_label", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
         sa.Column("duration_seconds", sa.Integer(), nullable=True),
         sa.Column("snapshot_key", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("is_snapshot_stored", sa.Boolean(), nullable=False),
         sa.Column("snapshot_due_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
         sa.Column("reviewer_name", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
         sa.Column("reviewed_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
@@ -198,17 +212,18 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_alerts")),
     )
     op.create_index(
-        op.f("ix_alerts_building_id_audience_at_id"),
+        op.f("ix_alerts_audience_id_audience_at_id"),
         "alerts",
-        ["building_id", "audience", "at", "id"],
+        ["audience_id", "audience", "at", "id"],
         unique=False,
     )
     op.create_index(
-        op.f("ix_alerts_building_id_audience_created_at"),
+        op.f("ix_alerts_audience_id_audience_created_at"),
         "alerts",
-        ["building_id", "audience", "created_at"],
+        ["audience_id", "audience", "created_at"],
         unique=False,
     )
+    op.create_index(op.f("ix_alerts_building_id_at"), "alerts", ["building_id", "at"], unique=False)
     op.create_index(
         "ix_alerts_open_anomalies",
         "alerts",
@@ -582,8 +597,9 @@ def downgrade() -> None:
         table_name="alerts",
         postgresql_where=sa.text("type = 'anomaly' AND state = 'open'"),
     )
-    op.drop_index(op.f("ix_alerts_building_id_audience_created_at"), table_name="alerts")
-    op.drop_index(op.f("ix_alerts_building_id_audience_at_id"), table_name="alerts")
+    op.drop_index(op.f("ix_alerts_building_id_at"), table_name="alerts")
+    op.drop_index(op.f("ix_alerts_audience_id_audience_created_at"), table_name="alerts")
+    op.drop_index(op.f("ix_alerts_audience_id_audience_at_id"), table_name="alerts")
     op.drop_table("alerts")
     op.drop_table("alert_read_markers")
     op.drop_index(

@@ -35,25 +35,41 @@ class AlertState(StrEnum):
     DISMISSED = "dismissed"
 
 
+class AlertAudience(StrEnum):
+    """Who may read an alert."""
+
+    MEMBERS = "members"
+    MANAGERS = "managers"
+    UNIT = "unit"
+    USER = "user"
+    """The owner of a code who has no unit."""
+
+
+# Literal SQL, because PostgreSQL does not match a partial index against bound parameters.
+NEEDS_REVIEW = text("type = 'anomaly' AND state = 'open'")
+
+
 class Alert(Record, table=True):
     """It copies names and has no foreign key to rows that it outlives."""
 
     __tablename__ = "alerts"
     __table_args__ = (
-        Index(None, "building_id", "audience", "at", "id"),
-        Index(None, "building_id", "audience", "created_at"),
+        Index(None, "audience_id", "audience", "at", "id"),
+        Index(None, "audience_id", "audience", "created_at"),
+        Index(None, "building_id", "at"),
         Index(
             "ix_alerts_open_anomalies",
             "building_id",
             "at",
-            postgresql_where=text("type = 'anomaly' AND state = 'open'"),
+            postgresql_where=NEEDS_REVIEW,
         ),
         Index("ix_alerts_snapshots", "at", postgresql_where=text("snapshot_key IS NOT NULL")),
     )
 
     building_id: UUID = Field(foreign_key="buildings.id", ondelete="CASCADE")
-    audience: str
-    """Who may read the alert: `members`, `managers`, `unit:<id>` or `user:<id>`."""
+    audience: AlertAudience = Field(sa_type=create_enum_type(AlertAudience))
+    audience_id: UUID
+    """The id of the building, unit or user that `audience` refers to."""
     entry_point_id: UUID
     entry_point_name: str
     type: AlertType = Field(sa_type=create_enum_type(AlertType))
@@ -66,6 +82,7 @@ class Alert(Record, table=True):
     duration_seconds: int | None = None
     """How long the door stayed open, once it has closed again."""
     snapshot_key: str | None = None
+    is_snapshot_stored: bool = False
     snapshot_due_at: datetime | None = None
     """Until when a kiosk may upload the snapshot. Null if none was requested."""
     reviewer_name: str | None = None
