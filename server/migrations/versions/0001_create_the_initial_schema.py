@@ -58,6 +58,8 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("building_id", sa.Uuid(), nullable=False),
         sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("request_id", sa.Uuid(), nullable=False),
+        sa.Column("attempt_number", sa.Integer(), nullable=False),
         sa.Column("label", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column(
             "category",
@@ -73,24 +75,11 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("code_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
-        sa.Column("entry_point_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
         sa.Column("valid_from", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
         sa.Column("valid_until", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
         sa.Column("max_uses", sa.Integer(), nullable=False),
         sa.Column("uses", sa.Integer(), nullable=False),
-        sa.Column(
-            "status",
-            sa.Enum(
-                "active",
-                "used",
-                "expired",
-                "revoked",
-                name="accesscodestatus",
-                native_enum=False,
-                length=40,
-            ),
-            nullable=False,
-        ),
+        sa.Column("revoked_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
         sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
         sa.CheckConstraint("uses BETWEEN 0 AND max_uses", name=op.f("ck_access_codes_uses")),
         sa.ForeignKeyConstraint(
@@ -106,19 +95,30 @@ def upgrade() -> None:
             ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_access_codes")),
+        sa.UniqueConstraint(
+            "created_by",
+            "building_id",
+            "request_id",
+            name=op.f("uq_access_codes_created_by_building_id_request_id"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_access_codes_building_id_code_hash"),
+        "access_codes",
+        ["building_id", "code_hash"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_access_codes_building_id_valid_until"),
+        "access_codes",
+        ["building_id", "valid_until"],
+        unique=False,
     )
     op.create_index(
         op.f("ix_access_codes_created_by_building_id_created_at_id"),
         "access_codes",
         ["created_by", "building_id", "created_at", "id"],
         unique=False,
-    )
-    op.create_index(
-        "uq_access_codes_active_hash",
-        "access_codes",
-        ["building_id", "code_hash"],
-        unique=True,
-        postgresql_where=sa.text("status = 'active'"),
     )
     op.create_table(
         "alert_read_markers",
@@ -409,6 +409,33 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
     op.create_table(
+        "access_code_entry_points",
+        sa.Column("access_code_id", sa.Uuid(), nullable=False),
+        sa.Column("entry_point_id", sa.Uuid(), nullable=False),
+        sa.Column("offline_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["access_code_id"],
+            ["access_codes.id"],
+            name=op.f("fk_access_code_entry_points_access_code_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["entry_point_id"],
+            ["entry_points.id"],
+            name=op.f("fk_access_code_entry_points_entry_point_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "access_code_id", "entry_point_id", name=op.f("pk_access_code_entry_points")
+        ),
+    )
+    op.create_index(
+        op.f("ix_access_code_entry_points_entry_point_id"),
+        "access_code_entry_points",
+        ["entry_point_id"],
+        unique=False,
+    )
+    op.create_table(
         "device_tokens",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -432,6 +459,19 @@ def upgrade() -> None:
         sa.UniqueConstraint("session_id", name=op.f("uq_device_tokens_session_id")),
     )
     op.create_index(op.f("ix_device_tokens_user_id"), "device_tokens", ["user_id"], unique=False)
+    op.create_table(
+        "keypad_states",
+        sa.Column("entry_point_id", sa.Uuid(), nullable=False),
+        sa.Column("failure_times", postgresql.ARRAY(sa.DateTime(timezone=True)), nullable=False),
+        sa.Column("locked_until", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["entry_point_id"],
+            ["entry_points.id"],
+            name=op.f("fk_keypad_states_entry_point_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("entry_point_id", name=op.f("pk_keypad_states")),
+    )
     op.create_table(
         "kiosks",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -571,8 +611,13 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_kiosks_entry_point_id"), table_name="kiosks")
     op.drop_index(op.f("ix_kiosks_building_id"), table_name="kiosks")
     op.drop_table("kiosks")
+    op.drop_table("keypad_states")
     op.drop_index(op.f("ix_device_tokens_user_id"), table_name="device_tokens")
     op.drop_table("device_tokens")
+    op.drop_index(
+        op.f("ix_access_code_entry_points_entry_point_id"), table_name="access_code_entry_points"
+    )
+    op.drop_table("access_code_entry_points")
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_table("user_sessions")
     op.drop_index(op.f("ix_unlock_events_unit_id_at_id"), table_name="unlock_events")
@@ -603,13 +648,10 @@ def downgrade() -> None:
     op.drop_table("alerts")
     op.drop_table("alert_read_markers")
     op.drop_index(
-        "uq_access_codes_active_hash",
-        table_name="access_codes",
-        postgresql_where=sa.text("status = 'active'"),
-    )
-    op.drop_index(
         op.f("ix_access_codes_created_by_building_id_created_at_id"), table_name="access_codes"
     )
+    op.drop_index(op.f("ix_access_codes_building_id_valid_until"), table_name="access_codes")
+    op.drop_index(op.f("ix_access_codes_building_id_code_hash"), table_name="access_codes")
     op.drop_table("access_codes")
     op.drop_table("users")
     op.drop_table("sign_in_challenges")
