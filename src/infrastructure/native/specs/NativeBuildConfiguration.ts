@@ -5,4 +5,6 @@ export interface Spec extends TurboModule {
   getServerUrl(): string;
 }
 
-export default TurboModuleRegistry.getEnforcing<Spec>('PerronBuildConfiguration');
+export default TurboModuleRegistry.getEnforcing<Spec>(
+  'PerronBuildConfiguration',
+);
