@@ -446,6 +446,15 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("token", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("voip_token", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("time_zone", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("calls", sa.Boolean(), nullable=False),
+        sa.Column("arrivals", sa.Boolean(), nullable=False),
+        sa.Column("anomalies", sa.Boolean(), nullable=True),
+        sa.Column("dnd_start", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("dnd_end", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("held_arrival_count", sa.Integer(), nullable=False),
+        sa.Column("held_building_id", sa.Uuid(), nullable=True),
         sa.ForeignKeyConstraint(
             ["session_id"],
             ["user_sessions.id"],
@@ -458,7 +467,18 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_device_tokens")),
         sa.UniqueConstraint("session_id", name=op.f("uq_device_tokens_session_id")),
     )
+    op.create_index(
+        "ix_device_tokens_held",
+        "device_tokens",
+        ["id"],
+        unique=False,
+        postgresql_where=sa.text("held_arrival_count > 0"),
+    )
+    op.create_index(op.f("ix_device_tokens_token"), "device_tokens", ["token"], unique=False)
     op.create_index(op.f("ix_device_tokens_user_id"), "device_tokens", ["user_id"], unique=False)
+    op.create_index(
+        op.f("ix_device_tokens_voip_token"), "device_tokens", ["voip_token"], unique=False
+    )
     op.create_table(
         "keypad_states",
         sa.Column("entry_point_id", sa.Uuid(), nullable=False),
@@ -612,7 +632,14 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_kiosks_building_id"), table_name="kiosks")
     op.drop_table("kiosks")
     op.drop_table("keypad_states")
+    op.drop_index(op.f("ix_device_tokens_voip_token"), table_name="device_tokens")
     op.drop_index(op.f("ix_device_tokens_user_id"), table_name="device_tokens")
+    op.drop_index(op.f("ix_device_tokens_token"), table_name="device_tokens")
+    op.drop_index(
+        "ix_device_tokens_held",
+        table_name="device_tokens",
+        postgresql_where=sa.text("held_arrival_count > 0"),
+    )
     op.drop_table("device_tokens")
     op.drop_index(
         op.f("ix_access_code_entry_points_entry_point_id"), table_name="access_code_entry_points"

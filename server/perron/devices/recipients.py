@@ -1,0 +1,51 @@
+"""Selection of the devices that a notification is for."""
+
+from typing import NamedTuple
+from uuid import UUID
+
+from sqlalchemy import ColumnElement
+from sqlmodel import and_, col, func, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from perron.models.alert import Alert, AlertType
+from perron.models.base import Language
+from perron.models.device_token import DeviceToken
+from perron.models.membership import Membership, MembershipRole, MembershipStatus
+from perron.models.user import User
+
+
+class Recipient(NamedTuple):
+    device: DeviceToken
+    language: Language
+
+
+async def list_recipients(
+    session: AsyncSession, *conditions: ColumnElement[bool]
+) -> list[Recipient]:
+    rows = await session.exec(select(DeviceToken, User.language).join(User).where(*conditions))
+    return [Recipient(device, language) for device, language in rows]
+
+
+def build_alert_condition(alert: Alert) -> ColumnElement[bool]:
+    """Match the devices whose user may read `alert` and has its type switched on."""
+    member_ids = select(Membership.user_id).where(
+        Membership.building_id == alert.building_id, Membership.status == MembershipStatus.ACTIVE
+    )
+    manager_ids = member_ids.where(Membership.role == MembershipRole.MANAGER)
+    match alert.audience.split(":"):
+        case ["members"]:
+            reader_ids = member_ids
+        case ["managers"]:
+            reader_ids = manager_ids
+        case ["unit", unit_id]:
+            reader_ids = member_ids.where(Membership.unit_id == UUID(unit_id))
+        case ["user", user_id]:
+            reader_ids = member_ids.where(Membership.user_id == UUID(user_id))
+        case _:
+            raise ValueError(f"Unknown alert audience {alert.audience!r}")
+
+    is_reader = col(DeviceToken.user_id).in_(reader_ids)
+    if alert.type is AlertType.ARRIVAL:
+        return and_(is_reader, col(DeviceToken.arrivals))
+    is_manager = col(DeviceToken.user_id).in_(manager_ids)
+    return and_(is_reader, func.coalesce(DeviceToken.anomalies, is_manager))
