@@ -29,6 +29,8 @@ class EntryPoint(Record, table=True):
     controller_id: UUID | None = Field(default=None, unique=True)
     """Changes with the credential, which locks out sockets opened with the previous one."""
     controller_credential_hash: str | None = Field(default=None, unique=True)
+    controller_socket_id: str | None = None
+    """The socket of the last heartbeat. The closing of an older socket changes nothing."""
     online: bool = False
     last_seen_at: datetime | None = None
     door_position: DoorPosition = Field(

@@ -2,9 +2,10 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import Index
-from sqlmodel import Field
+from sqlalchemy import ColumnElement, Index, or_, text
+from sqlmodel import Field, col
 
+from perron.models.access_code import AccessCodeCategory
 from perron.models.base import Record, create_enum_type
 
 
@@ -37,7 +38,10 @@ class UnlockReason(StrEnum):
 
 
 class UnlockEvent(Record, table=True):
-    """An access log row. It copies names and has no foreign key to rows that it outlives."""
+    """An access log row, whose id is the request id.
+
+    It copies names and has no foreign key to rows that it outlives.
+    """
 
     __tablename__ = "unlock_events"
     __table_args__ = (
@@ -45,6 +49,7 @@ class UnlockEvent(Record, table=True):
         Index(None, "entry_point_id", "at", "id"),
         Index(None, "unit_id", "at", "id"),
         Index(None, "actor_user_id", "building_id", "at", "id"),
+        Index(None, "pending_until", postgresql_where=text("pending_until IS NOT NULL")),
     )
 
     building_id: UUID = Field(foreign_key="buildings.id", ondelete="CASCADE")
@@ -52,10 +57,28 @@ class UnlockEvent(Record, table=True):
     entry_point_name: str
     method: UnlockMethod = Field(sa_type=create_enum_type(UnlockMethod))
     actor_user_id: UUID | None = None
+    """The user who unlocked, or who created the code."""
     actor_name: str | None = None
     unit_id: UUID | None = None
     unit_label: str | None = None
     code_id: UUID | None = Field(default=None, index=True)
+    code_label: str | None = None
+    code_category: AccessCodeCategory | None = Field(
+        default=None, sa_type=create_enum_type(AccessCodeCategory)
+    )
     result: UnlockResult = Field(sa_type=create_enum_type(UnlockResult))
     reason: UnlockReason | None = Field(default=None, sa_type=create_enum_type(UnlockReason))
+    was_offline: bool = False
+    """Whether the controller decided without the server, and reported afterwards."""
+    pending_until: datetime | None = None
+    """The command's deadline, while its acknowledgement is awaited.
+
+    `result` is `failed` meanwhile, so the row is truthful even if the waiting process dies.
+    """
     at: datetime
+
+
+def build_settled_condition(now: datetime) -> ColumnElement[bool]:
+    """Exclude the rows whose acknowledgement is still awaited."""
+    pending_until = col(UnlockEvent.pending_until)
+    return or_(pending_until.is_(None), pending_until <= now)

@@ -1,0 +1,39 @@
+"""Authorization of an unlock from the Home screen."""
+
+from perron.auth.callers import UserCaller
+from perron.context import AppContext
+from perron.core.clock import from_epoch_ms
+from perron.core.errors import NotFoundError
+from perron.models.entry_point import EntryPoint
+from perron.models.unlock_event import UnlockMethod, UnlockReason
+from perron.unlocks.requests import UnlockRequest
+from perron.unlocks.schemas import UnlockPayload, UnlockReply
+from perron.unlocks.service import execute_request, record_refusal, record_request
+
+
+async def unlock_from_app(
+    context: AppContext, caller: UserCaller, payload: UnlockPayload
+) -> UnlockReply:
+    not_found_error = NotFoundError(f"Entry point {payload.entry_point_id} not found")
+    async with context.begin() as transaction:
+        entry_point = await transaction.session.get(EntryPoint, payload.entry_point_id)
+        if entry_point is None:
+            raise not_found_error
+        member = caller.members_by_building_id.get(entry_point.building_id)
+        request = UnlockRequest(
+            request_id=payload.request_id,
+            entry_point=entry_point,
+            method=UnlockMethod.APP,
+            deadline=from_epoch_ms(payload.deadline_ms),
+            user=caller.user,
+            unit=member.unit if member else None,
+        )
+        if member is None:
+            recorded = await record_refusal(transaction, request, UnlockReason.NOT_A_MEMBER)
+        else:
+            recorded = await record_request(transaction, request)
+
+    # Raised after the commit, which keeps the refusal's log row.
+    if member is None:
+        raise not_found_error
+    return await execute_request(context, recorded)
