@@ -24,6 +24,7 @@ from perron_controller.protocol import (
     VisitorActivity,
 )
 from perron_controller.synchronizer import Synchronizer
+from perron_controller.trigger import Trigger
 
 logger = logging.getLogger(__name__)
 
@@ -38,6 +39,7 @@ class Controller:
         self._door = door
         self._connection = connection
         self._synchronizer = Synchronizer(door, connection)
+        self._position_changed = Trigger()
         self._reconnect_delay_seconds = MIN_RECONNECT_DELAY_SECONDS
 
     async def run(self) -> NoReturn:
@@ -45,12 +47,18 @@ class Controller:
         async with asyncio.TaskGroup() as tasks:
             tasks.create_task(self._maintain_connection())
             while True:
-                if self._door.poll_pins():
-                    self._synchronizer.request_pass()
+                self._poll_pins()
                 if code := self._door.read_code():
                     # A task, because waiting for the server must not delay the end of a pulse.
                     tasks.create_task(self._submit_code(code))
                 await asyncio.sleep(POLL_INTERVAL_SECONDS)
+
+    def _poll_pins(self) -> None:
+        previous_position = self._door.position
+        if self._door.poll_pins():
+            self._synchronizer.request_pass()
+        if self._door.position != previous_position:
+            self._position_changed.fire()
 
     async def _maintain_connection(self) -> NoReturn:
         while True:
@@ -70,7 +78,8 @@ class Controller:
         handlers = {
             "controller:unlock": self._handle_unlock,
             "controller:visitor-activity": self._handle_visitor_activity,
-            "controller:codes-changed": self._handle_codes_changed,
+            "controller:codes-changed": self._handle_change_notice,
+            "state:stale": self._handle_change_notice,
         }
         async with self._connection.connect(handlers), asyncio.TaskGroup() as tasks:
             try:
@@ -86,7 +95,7 @@ class Controller:
 
     async def _repeat_heartbeat(self, interval_seconds: float) -> NoReturn:
         while True:
-            await asyncio.sleep(interval_seconds)
+            await self._position_changed.wait(interval_seconds)
             interval_seconds = await self._send_heartbeat()
 
     async def _send_heartbeat(self) -> float:
@@ -96,7 +105,9 @@ class Controller:
         clock = ClockReply.model_validate(await self._connection.send_request("clock:sync", {}))
         self._door.clock.synchronize(clock.server_time_ms, requested_at_ms)
 
-        reply = await self._connection.send_request("controller:heartbeat", {})
+        reply = await self._connection.send_request(
+            "controller:heartbeat", {"doorPosition": self._door.position}
+        )
         settings = HeartbeatReply.model_validate(reply)
         self._door.apply_server_settings(settings)
         return settings.interval_ms / 1000
@@ -126,5 +137,5 @@ class Controller:
     async def _handle_visitor_activity(self, payload: JsonValue) -> None:
         self._door.record_visitor_activity(VisitorActivity.model_validate(payload).duration_ms)
 
-    async def _handle_codes_changed(self, _payload: JsonValue) -> None:
+    async def _handle_change_notice(self, _payload: JsonValue) -> None:
         self._synchronizer.request_pass()

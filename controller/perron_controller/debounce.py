@@ -20,14 +20,14 @@ class Debouncer:
         self, intervals_ms: Mapping[SensorName, int], initial_states: Mapping[SensorName, bool]
     ) -> None:
         self._intervals_ms = intervals_ms
-        self._stable_states = dict(initial_states)
+        self.stable_states = dict(initial_states)
         self._pending_edges: dict[SensorName, Edge] = {}
 
     def filter_edges(self, raw_edges: Iterable[Edge], now_ms: int) -> list[Edge]:
         stable_edges = []
         for edge in raw_edges:
             stable_edges += self._pop_stable_edges(edge.at_ms)
-            if edge.is_active == self._stable_states[edge.sensor]:
+            if edge.is_active == self.stable_states[edge.sensor]:
                 self._pending_edges.pop(edge.sensor, None)
             else:
                 self._pending_edges.setdefault(edge.sensor, edge)
@@ -40,6 +40,6 @@ class Debouncer:
             if now_ms - edge.at_ms >= self._intervals_ms[edge.sensor]
         ]
         for edge in stable_edges:
-            self._stable_states[edge.sensor] = edge.is_active
+            self.stable_states[edge.sensor] = edge.is_active
             del self._pending_edges[edge.sensor]
         return stable_edges

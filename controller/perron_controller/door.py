@@ -16,7 +16,7 @@ from perron_controller.keypad import CodeBuffer
 from perron_controller.loitering_monitor import LoiteringMonitor
 from perron_controller.offline_codes import OfflineCodes
 from perron_controller.opening_monitor import OpeningMonitor
-from perron_controller.protocol import HeartbeatReply, Report
+from perron_controller.protocol import DoorPosition, HeartbeatReply, Report
 
 OFFLINE_OPEN_DURATION_MS = 5000
 SERVER_SETTINGS_DOCUMENT = "server_settings"
@@ -39,11 +39,18 @@ class Door:
         self._database = database
         self._code_buffer = CodeBuffer()
 
-        initial_states = hardware.sensors.initial_states
+        initial_states = hardware.sensors.states
         self._opening_monitor = OpeningMonitor(config, initial_states, host_clock.read_ms())
         self._loitering_monitor = LoiteringMonitor(config, initial_states, host_clock.read_ms())
         if settings := read_document(database, SERVER_SETTINGS_DOCUMENT, HeartbeatReply):
             self._opening_monitor.server_passage_limit = settings.passage_limit
+
+    @property
+    def position(self) -> DoorPosition:
+        is_open = self._hardware.sensors.states.get("door_contact")
+        if is_open is None:
+            return "unknown"
+        return "open" if is_open else "closed"
 
     def poll_pins(self) -> list[Report]:
         """End a due relay pulse, evaluate the rules, and return the reports journaled."""

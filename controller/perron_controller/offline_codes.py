@@ -96,7 +96,7 @@ def _find_refusal_reason(cached_code: CachedCode, now_ms: int) -> RefusalReason 
     if cached_code.remaining_uses <= 0:
         return "code_used"
     if now_ms < cached_code.valid_from_ms:
-        return "code_not_started"
+        return "code_not_yet_valid"
     if now_ms >= cached_code.valid_until_ms:
         return "code_expired"
     return None

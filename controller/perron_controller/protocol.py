@@ -9,12 +9,13 @@ from pydantic.alias_generators import to_camel
 MAX_OPEN_DURATION_MS = 30_000
 
 CommandResult = Literal["opened", "expired", "clock_unknown"]
+DoorPosition = Literal["open", "closed", "unknown"]
 AnomalyKind = Literal[
     "forced_open", "held_open", "loitering", "tailgating", "repeated_failed_codes"
 ]
 RefusalReason = Literal[
     "code_unknown",
-    "code_not_started",
+    "code_not_yet_valid",
     "code_expired",
     "code_used",
     "keypad_locked",

@@ -16,14 +16,19 @@ class Sensors:
     def __init__(
         self, configs: Mapping[SensorName, SensorConfig], pin_factory: Factory, clock: HostClock
     ) -> None:
-        self.initial_states: dict[SensorName, bool] = {}
+        self._initial_states: dict[SensorName, bool] = {}
         self._clock = clock
         self._edges: SimpleQueue[Edge] = SimpleQueue()
         self._inputs = [
             self._open_input(name, config, pin_factory) for name, config in configs.items()
         ]
         intervals_ms = {name: config.debounce_ms for name, config in configs.items()}
-        self._debouncer = Debouncer(intervals_ms, self.initial_states)
+        self._debouncer = Debouncer(intervals_ms, self._initial_states)
+
+    @property
+    def states(self) -> Mapping[SensorName, bool]:
+        """Whether each wired sensor is active, as of the last `read_edges`."""
+        return self._debouncer.stable_states
 
     def read_edges(self) -> list[Edge]:
         """Return the debounced edges since the last call."""
@@ -46,5 +51,5 @@ class Sensors:
         device = DigitalInputDevice(config.pin, pull_up=is_pulled_up, pin_factory=pin_factory)
         device.when_activated = lambda: queue_edge(not is_inverted)
         device.when_deactivated = lambda: queue_edge(is_inverted)
-        self.initial_states[name] = device.is_active != is_inverted
+        self._initial_states[name] = device.is_active != is_inverted
         return device

@@ -2,41 +2,41 @@
 
 import asyncio
 import logging
-from contextlib import suppress
 from typing import NoReturn
 
 from perron_controller.connection import RequestRefusedError, ServerConnection
 from perron_controller.door import Door
 from perron_controller.journal import JournalEntry
 from perron_controller.protocol import CodeCacheReply
+from perron_controller.trigger import Trigger
 
 logger = logging.getLogger(__name__)
 
 # Bounds how long a lost change notice leaves a revoked code in the cache.
 PASS_INTERVAL_SECONDS = 60
-INVALID_PAYLOAD_CODE = "validation_error"
+# Keeps the replay of a long backlog under the server's event rate limit.
+REPLAY_GAP_SECONDS = 0.02
+INVALID_PAYLOAD_CODE = "invalid_input"
 
 
 class Synchronizer:
     def __init__(self, door: Door, connection: ServerConnection) -> None:
         self._door = door
         self._connection = connection
-        self._pass_requested = asyncio.Event()
+        self._pass_requested = Trigger()
 
     def request_pass(self) -> None:
-        self._pass_requested.set()
+        self._pass_requested.fire()
 
     async def run(self) -> NoReturn:
         """Run for the lifetime of one connection."""
         while True:
-            self._pass_requested.clear()
             # The journal is first, so that the cache reflects the uses spent offline.
             for entry in self._door.journal.list_entries():
                 await self.deliver_entry(entry)
+                await asyncio.sleep(REPLAY_GAP_SECONDS)
             await self._refresh_code_cache()
-            with suppress(TimeoutError):
-                async with asyncio.timeout(PASS_INTERVAL_SECONDS):
-                    await self._pass_requested.wait()
+            await self._pass_requested.wait(PASS_INTERVAL_SECONDS)
 
     async def deliver_entry(self, entry: JournalEntry) -> None:
         try:

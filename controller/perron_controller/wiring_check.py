@@ -12,7 +12,7 @@ STATE_LABELS: dict[SensorName, dict[bool, str]] = {
 
 
 def describe_initial_states(hardware: Hardware) -> list[str]:
-    states = hardware.sensors.initial_states
+    states = hardware.sensors.states
     lines = [
         f"{sensor}: {labels[states[sensor]] if sensor in states else 'not configured'}"
         for sensor, labels in STATE_LABELS.items()

@@ -61,7 +61,7 @@ def test_refresh_does_not_restore_an_unreported_use(harness):
 
 
 @pytest.mark.parametrize(
-    ("elapsed_ms", "expected"), [(999, "code_not_started"), (1000, None), (2000, "code_expired")]
+    ("elapsed_ms", "expected"), [(999, "code_not_yet_valid"), (1000, None), (2000, "code_expired")]
 )
 def test_code_works_only_inside_its_window(harness, elapsed_ms, expected):
     now_ms = harness.server_time_ms

@@ -105,7 +105,7 @@ async def _store_event(
 ) -> RecordedRequest:
     if await insert_event(transaction, event):
         if event.method == UnlockMethod.CODE:
-            notify_visitor_activity(transaction, event.entry_point_id)
+            await notify_visitor_activity(transaction, event.entry_point_id)
         return RecordedRequest(event, controller_id)
 
     original = await transaction.session.get_one(UnlockEvent, event.id)

@@ -1,0 +1,33 @@
+"""The effects of a door's outcome on the access code that requested it."""
+
+from uuid import UUID
+
+from perron.context import Transaction
+from perron.models.access_code import AccessCode
+from perron.models.unlock_event import UnlockEvent
+from perron.realtime.events import CodeUpdateEvent
+from perron.realtime.rooms import get_user_room
+
+
+async def adjust_code_uses(transaction: Transaction, code_id: UUID, difference: int) -> None:
+    await transaction.session.flush()
+    access_code = await transaction.session.get(
+        AccessCode, code_id, with_for_update=True, populate_existing=True
+    )
+    if access_code is None:
+        return
+    # A late or offline opening can arrive after the last use was spent elsewhere.
+    access_code.uses = max(0, min(access_code.uses + difference, access_code.max_uses))
+    await _announce_code_change(transaction, access_code)
+
+
+async def announce_code_opening(transaction: Transaction, event: UnlockEvent) -> None:
+    access_code = await transaction.session.get(AccessCode, event.code_id)
+    if access_code is not None:
+        await _announce_code_change(transaction, access_code)
+
+
+async def _announce_code_change(transaction: Transaction, access_code: AccessCode) -> None:
+    transaction.emit(
+        CodeUpdateEvent(building_id=access_code.building_id), get_user_room(access_code.created_by)
+    )
