@@ -55,3 +55,7 @@ async def settle_timeout(context: AppContext, event_id: UUID) -> UnlockReason | 
         event = await transaction.session.get_one(UnlockEvent, event_id, with_for_update=True)
         await settle_event(transaction, event, UnlockReason.NO_ACKNOWLEDGEMENT)
     return event.reason
+
+
+def _get_topic(event_id: UUID) -> str:
+    return f"unlock:{event_id}"
