@@ -253,6 +253,7 @@ def upgrade() -> None:
         sa.Column("enabled", sa.Boolean(), nullable=False),
         sa.Column("controller_id", sa.Uuid(), nullable=True),
         sa.Column("controller_credential_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("controller_socket_id", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
         sa.Column("online", sa.Boolean(), nullable=False),
         sa.Column("last_seen_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
         sa.Column(
@@ -310,6 +311,20 @@ def upgrade() -> None:
         sa.Column("unit_id", sa.Uuid(), nullable=True),
         sa.Column("unit_label", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
         sa.Column("code_id", sa.Uuid(), nullable=True),
+        sa.Column("code_label", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column(
+            "code_category",
+            sa.Enum(
+                "delivery",
+                "cleaner",
+                "guest",
+                "other",
+                name="accesscodecategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
         sa.Column(
             "result",
             sa.Enum(
@@ -339,6 +354,8 @@ def upgrade() -> None:
             ),
             nullable=True,
         ),
+        sa.Column("was_offline", sa.Boolean(), nullable=False),
+        sa.Column("pending_until", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
         sa.Column("at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
         sa.ForeignKeyConstraint(
             ["building_id"],
@@ -366,6 +383,13 @@ def upgrade() -> None:
         "unlock_events",
         ["entry_point_id", "at", "id"],
         unique=False,
+    )
+    op.create_index(
+        op.f("ix_unlock_events_pending_until"),
+        "unlock_events",
+        ["pending_until"],
+        unique=False,
+        postgresql_where=sa.text("pending_until IS NOT NULL"),
     )
     op.create_index(
         op.f("ix_unlock_events_unit_id_at_id"),
@@ -648,6 +672,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_table("user_sessions")
     op.drop_index(op.f("ix_unlock_events_unit_id_at_id"), table_name="unlock_events")
+    op.drop_index(
+        op.f("ix_unlock_events_pending_until"),
+        table_name="unlock_events",
+        postgresql_where=sa.text("pending_until IS NOT NULL"),
+    )
     op.drop_index(op.f("ix_unlock_events_entry_point_id_at_id"), table_name="unlock_events")
     op.drop_index(op.f("ix_unlock_events_code_id"), table_name="unlock_events")
     op.drop_index(op.f("ix_unlock_events_building_id_at_id"), table_name="unlock_events")

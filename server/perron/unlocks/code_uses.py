@@ -2,8 +2,10 @@
 
 from uuid import UUID
 
+from perron.alerts.service import raise_arrival_alert
 from perron.context import Transaction
 from perron.models.access_code import AccessCode
+from perron.models.entry_point import EntryPoint
 from perron.models.unlock_event import UnlockEvent
 from perron.realtime.events import CodeUpdateEvent
 from perron.realtime.rooms import get_user_room
@@ -23,8 +25,10 @@ async def adjust_code_uses(transaction: Transaction, code_id: UUID, difference: 
 
 async def announce_code_opening(transaction: Transaction, event: UnlockEvent) -> None:
     access_code = await transaction.session.get(AccessCode, event.code_id)
-    if access_code is not None:
+    entry_point = await transaction.session.get(EntryPoint, event.entry_point_id)
+    if access_code and entry_point:
         await _announce_code_change(transaction, access_code)
+        await raise_arrival_alert(transaction, entry_point, access_code, event.unit_id, at=event.at)
 
 
 async def _announce_code_change(transaction: Transaction, access_code: AccessCode) -> None:
