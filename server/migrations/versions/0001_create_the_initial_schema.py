@@ -606,7 +606,10 @@ def upgrade() -> None:
         sa.Column("building_id", sa.Uuid(), nullable=False),
         sa.Column("kiosk_id", sa.Uuid(), nullable=True),
         sa.Column("unit_id", sa.Uuid(), nullable=True),
+        sa.Column("entry_point_id", sa.Uuid(), nullable=False),
         sa.Column("room_name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("kiosk_public_key", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("kiosk_signature", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column(
             "state",
             sa.Enum(
@@ -621,8 +624,28 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column(
+            "end_reason",
+            sa.Enum(
+                "no_answer",
+                "declined",
+                "hung_up",
+                "time_limit",
+                "connection_lost",
+                "verification_failed",
+                "access_revoked",
+                name="callendreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("declined_by", sa.ARRAY(sa.Uuid()), nullable=False),
         sa.Column("answered_by", sa.Uuid(), nullable=True),
+        sa.Column("answered_by_name", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("answering_session_id", sa.Uuid(), nullable=True),
         sa.Column("started_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("answered_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
         sa.Column("deadline_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
         sa.Column("ended_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
         sa.ForeignKeyConstraint(
@@ -641,12 +664,30 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_calls_kiosk_id"), "calls", ["kiosk_id"], unique=False)
     op.create_index(
+        "ix_calls_open",
+        "calls",
+        ["unit_id"],
+        unique=False,
+        postgresql_where=sa.text("ended_at IS NULL"),
+    )
+    op.create_index(
         op.f("ix_calls_unit_id_started_at"), "calls", ["unit_id", "started_at"], unique=False
+    )
+    op.create_index(
+        "uq_calls_open_kiosk_id",
+        "calls",
+        ["kiosk_id"],
+        unique=True,
+        postgresql_where=sa.text("ended_at IS NULL"),
     )
 
 
 def downgrade() -> None:
+    op.drop_index(
+        "uq_calls_open_kiosk_id", table_name="calls", postgresql_where=sa.text("ended_at IS NULL")
+    )
     op.drop_index(op.f("ix_calls_unit_id_started_at"), table_name="calls")
+    op.drop_index("ix_calls_open", table_name="calls", postgresql_where=sa.text("ended_at IS NULL"))
     op.drop_index(op.f("ix_calls_kiosk_id"), table_name="calls")
     op.drop_table("calls")
     op.drop_index(op.f("ix_memberships_unit_id"), table_name="memberships")

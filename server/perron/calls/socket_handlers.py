@@ -1,3 +1,59 @@
+from perron.auth.callers import KioskCaller, UserCaller
+from perron.auth.socket_callers import (
+    load_kiosk_caller,
+    load_user_caller,
+    load_user_or_kiosk_caller,
+)
+from perron.calls import answering, ringing, signalling, termination
+from perron.calls.schemas import (
+    CallAnswerReply,
+    CallEndRequest,
+    CallReference,
+    CallSignalRequest,
+    CallStartRequest,
+    KioskCall,
+)
+from perron.context import AppContext
+from perron.core.schemas import EmptyPayload
+from perron.models.call import CallEndReason
 from perron.realtime.socket_router import SocketRouter
 
 socket_router = SocketRouter()
+
+
+@socket_router.on_event("call:start", load_kiosk_caller)
+async def start_call(
+    context: AppContext, caller: KioskCaller, payload: CallStartRequest
+) -> KioskCall:
+    return await ringing.start_call(context, caller, payload)
+
+
+@socket_router.on_event("call:signal", load_user_or_kiosk_caller)
+async def relay_signal(
+    context: AppContext, caller: UserCaller | KioskCaller, payload: CallSignalRequest
+) -> EmptyPayload:
+    await signalling.relay_signal(context, caller, payload)
+    return EmptyPayload()
+
+
+@socket_router.on_event("call:answer", load_user_caller)
+async def answer_call(
+    context: AppContext, caller: UserCaller, payload: CallReference
+) -> CallAnswerReply:
+    return await answering.answer_call(context, caller, payload.call_id)
+
+
+@socket_router.on_event("call:decline", load_user_caller)
+async def decline_call(
+    context: AppContext, caller: UserCaller, payload: CallReference
+) -> EmptyPayload:
+    await answering.decline_call(context, caller, payload.call_id)
+    return EmptyPayload()
+
+
+@socket_router.on_event("call:end", load_user_or_kiosk_caller)
+async def end_call(
+    context: AppContext, caller: UserCaller | KioskCaller, payload: CallEndRequest
+) -> EmptyPayload:
+    await termination.end_call(context, caller, payload.call_id, CallEndReason(payload.reason))
+    return EmptyPayload()

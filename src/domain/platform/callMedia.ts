@@ -31,7 +31,6 @@ export interface IceCandidate {
 
 export interface IceConfiguration {
   iceServers: { urls: string[]; username: string; credential: string }[];
-  iceTransportPolicy: 'all' | 'relay';
 }
 
 export interface Transceiver {

@@ -35,11 +35,10 @@ export function createNativeCallMedia(): CallMedia {
     openCamera: () => openCapture(CAMERA_CONSTRAINTS),
     openMicrophone: () => openCapture({ audio: true }),
 
-    createPeerConnection({ iceServers, iceTransportPolicy }, handlers) {
+    createPeerConnection({ iceServers }, handlers) {
       const connection = new RTCPeerConnection({
         // The constructor mutates each server object.
         iceServers: iceServers.map(server => ({ ...server })),
-        iceTransportPolicy,
         bundlePolicy: 'max-bundle',
       });
       let remoteStream: MediaStream | null = null;
