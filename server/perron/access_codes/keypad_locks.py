@@ -8,7 +8,9 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from perron.alerts.service import raise_anomaly_alert
 from perron.context import Transaction
+from perron.models.alert import AnomalyKind
 from perron.models.entry_point import EntryPoint
 from perron.models.keypad_state import KeypadState
 from perron.realtime.events import KioskUpdateEvent
@@ -59,6 +61,7 @@ async def record_failure(
     if lock_seconds is None:
         return
     state.locked_until = now + timedelta(seconds=lock_seconds)
+    await raise_anomaly_alert(transaction, entry_point, AnomalyKind.REPEATED_FAILED_CODES)
     _emit_lock_change(transaction, entry_point)
 
 

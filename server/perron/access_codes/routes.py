@@ -4,15 +4,17 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query, Response
 
-from perron.access_codes import creation, listing, revocation
+from perron.access_codes import creation, listing, redemption, revocation
 from perron.access_codes.schemas import (
     AccessCodeCreate,
     AccessCodeDetail,
     AccessCodePage,
     AccessCodeQuery,
+    CodeEntry,
+    CodeEntryResult,
     CreatedAccessCode,
 )
-from perron.auth.dependencies import Context, CurrentMember
+from perron.auth.dependencies import Context, CurrentKiosk, CurrentMember
 
 router = APIRouter(tags=["access_codes"])
 
@@ -46,3 +48,11 @@ async def revoke_access_code(
 ) -> AccessCodeDetail:
     """Revoke the code at once. A code that is no longer active keeps its status."""
     return await revocation.revoke_code(context, member, code_id)
+
+
+@router.post("/kiosk/code-entries")
+async def submit_code_entry(
+    context: Context, caller: CurrentKiosk, body: CodeEntry
+) -> CodeEntryResult:
+    """Open the kiosk's door if the code is valid. A repeated `requestId` has no further effect."""
+    return await redemption.redeem_code(context, caller.entry_point, body)
