@@ -7,7 +7,7 @@ from sqlalchemy import ColumnElement
 from sqlmodel import and_, col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from perron.models.alert import Alert, AlertType
+from perron.models.alert import Alert, AlertAudience, AlertType
 from perron.models.base import Language
 from perron.models.device_token import DeviceToken
 from perron.models.membership import Membership, MembershipRole, MembershipStatus
@@ -23,7 +23,7 @@ async def list_recipients(
     session: AsyncSession, *conditions: ColumnElement[bool]
 ) -> list[Recipient]:
     rows = await session.exec(select(DeviceToken, User.language).join(User).where(*conditions))
-    return [Recipient(device, language) for device, language in rows]
+    return [Recipient(device, Language(language)) for device, language in rows]
 
 
 def build_alert_condition(alert: Alert) -> ColumnElement[bool]:
@@ -32,17 +32,12 @@ def build_alert_condition(alert: Alert) -> ColumnElement[bool]:
         Membership.building_id == alert.building_id, Membership.status == MembershipStatus.ACTIVE
     )
     manager_ids = member_ids.where(Membership.role == MembershipRole.MANAGER)
-    match alert.audience.split(":"):
-        case ["members"]:
-            reader_ids = member_ids
-        case ["managers"]:
-            reader_ids = manager_ids
-        case ["unit", unit_id]:
-            reader_ids = member_ids.where(Membership.unit_id == UUID(unit_id))
-        case ["user", user_id]:
-            reader_ids = member_ids.where(Membership.user_id == UUID(user_id))
-        case _:
-            raise ValueError(f"Unknown alert audience {alert.audience!r}")
+    reader_ids = {
+        AlertAudience.MEMBERS: member_ids,
+        AlertAudience.MANAGERS: manager_ids,
+        AlertAudience.UNIT: member_ids.where(Membership.unit_id == alert.audience_id),
+        AlertAudience.USER: member_ids.where(Membership.user_id == alert.audience_id),
+    }[alert.audience]
 
     is_reader = col(DeviceToken.user_id).in_(reader_ids)
     if alert.type is AlertType.ARRIVAL:

@@ -1,5 +1,5 @@
 from perron.devices.notifications import push_alert, push_incoming_call
-from perron.models.alert import Alert, AlertSeverity, AlertType, AnomalyKind
+from perron.models.alert import Alert, AlertAudience, AlertSeverity, AlertType, AnomalyKind
 from perron.models.call import Call, CallState
 
 IPHONE_TOKENS = {"token": "notification-token", "voipToken": "voip-token"}
@@ -21,17 +21,22 @@ async def list_notifications(socket):
 
 async def push_arrival(context, entry_point, unit):
     return await _push_alert(
-        context, entry_point, type=AlertType.ARRIVAL, audience=f"unit:{unit.id}"
+        context,
+        entry_point,
+        type=AlertType.ARRIVAL,
+        audience=AlertAudience.UNIT,
+        audience_id=unit.id,
     )
 
 
-async def push_anomaly(context, entry_point, audience="members"):
+async def push_anomaly(context, entry_point, audience=AlertAudience.MEMBERS):
     return await _push_alert(
         context,
         entry_point,
         type=AlertType.ANOMALY,
         anomaly_kind=AnomalyKind.FORCED_OPEN,
         audience=audience,
+        audience_id=entry_point.building_id,
     )
 
 
