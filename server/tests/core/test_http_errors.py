@@ -1,0 +1,24 @@
+async def test_unknown_path_gets_the_error_body(client):
+    response = await client.get("/no-such-path")
+
+    assert (response.status_code, response.json()["code"]) == (404, "not_found")
+
+
+async def test_body_past_the_size_limit_is_refused(client, settings):
+    response = await client.post("/auth/refresh", content=bytes(settings.max_body_bytes + 1))
+
+    assert (response.status_code, response.json()["code"]) == (413, "payload_too_large")
+
+
+async def test_deeply_nested_body_is_refused(client):
+    headers = {"Content-Type": "application/json"}
+
+    response = await client.post("/auth/refresh", content=b"[" * 100_000, headers=headers)
+
+    assert response.json()["code"] == "invalid_input"
+
+
+async def test_validation_error_does_not_echo_the_value(client):
+    response = await client.post("/auth/verify", json={"code": "1234567"})
+
+    assert "1234567" not in response.text
