@@ -11,6 +11,7 @@ from starlette.routing import WebSocketRoute
 from perron.auth.handshake import authenticate_handshake
 from perron.core.errors import ErrorBody
 from perron.core.http_errors import add_error_handlers
+from perron.core.request_log import RequestLogMiddleware
 from perron.features import HTTP_ROUTERS, SOCKET_ROUTERS
 from perron.gateways import Gateways
 from perron.realtime.server import SocketServer
@@ -45,6 +46,7 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
     for router in HTTP_ROUTERS:
         app.include_router(router)
     add_error_handlers(app)
+    app.add_middleware(RequestLogMiddleware)
     if settings.cors_origins:
         app.add_middleware(
             CORSMiddleware,

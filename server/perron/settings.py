@@ -9,6 +9,7 @@ from pydantic import (
     PositiveFloat,
     PositiveInt,
     SecretStr,
+    ValidationError,
     model_validator,
 )
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
@@ -56,6 +57,13 @@ class Settings(BaseSettings):
     redis_key_prefix: str = "perron"
     cors_origins: CommaSeparated = []
     log_level: Literal["debug", "info", "warning", "error"] = "info"
+
+    # Listening addresses
+    api_host: str = "127.0.0.1"
+    api_port: PositiveInt = 8000
+    trusted_proxies: CommaSeparated = ["127.0.0.1"]
+    metrics_host: str = "127.0.0.1"
+    metrics_port: PositiveInt | None = None
 
     # Request limits
     max_body_bytes: PositiveInt = 3 * 1024 * 1024
@@ -127,3 +135,15 @@ class Settings(BaseSettings):
         if self.turn_urls and self.turn_secret is None:
             raise ValueError("TURN_SECRET is required when TURN_URLS is set")
         return self
+
+
+def load_settings() -> Settings:
+    """Read the environment, or exit with one line for each missing or invalid variable."""
+    try:
+        return Settings()
+    except ValidationError as error:
+        lines = [
+            " ".join([*(str(name).upper() for name in problem["loc"]), f"({problem['msg']})"])
+            for problem in error.errors()
+        ]
+        raise SystemExit("\n".join(f"Invalid setting: {line}" for line in lines)) from error

@@ -33,26 +33,29 @@ async def raise_arrival_alert(
 ) -> None:
     """Alert the unit that was called or that owns the code; without a unit, the code's owner."""
     now = transaction.context.clock.get_time()
+    call = source if isinstance(source, Call) else None
+    access_code = source if isinstance(source, AccessCode) else None
+    if unit_id is not None:
+        audience, audience_id = AlertAudience.UNIT, unit_id
+    elif access_code is not None:
+        audience, audience_id = AlertAudience.USER, access_code.created_by
+    else:
+        raise ValueError("unit_id is required when source is a call")
     alert = Alert(
         building_id=entry_point.building_id,
-        audience=AlertAudience.UNIT,
-        audience_id=unit_id,
+        audience=audience,
+        audience_id=audience_id,
         entry_point_id=entry_point.id,
         entry_point_name=entry_point.name,
         type=AlertType.ARRIVAL,
         severity=AlertSeverity.LOW,
+        call_id=call.id if call else None,
+        code_id=access_code.id if access_code else None,
+        code_label=access_code.label if access_code else None,
         at=at or now,
         created_at=now,
     )
-    if isinstance(source, Call):
-        alert.call_id = source.id
-    else:
-        alert.code_id = source.id
-        alert.code_label = source.label
-        if unit_id is None:
-            alert.audience = AlertAudience.USER
-            alert.audience_id = source.created_by
-    await _insert_and_publish(transaction, alert, source if isinstance(source, Call) else None)
+    await _insert_and_publish(transaction, alert, call)
 
 
 async def raise_anomaly_alert(

@@ -3,16 +3,15 @@
 import asyncio
 from collections.abc import AsyncIterator, Awaitable, Callable, Sequence
 from contextlib import asynccontextmanager, suppress
-from uuid import uuid4
 
 import socketio
-import structlog
 from pydantic import ValidationError
 from starlette.types import Receive, Scope, Send
 
 from perron.context import AppContext
 from perron.core.error_mapping import to_perron_error
 from perron.core.errors import NotFoundError, UnauthorizedError, build_invalid_input_error
+from perron.core.request_log import UNKNOWN_OPERATION, RequestLog
 from perron.core.schemas import WireModel
 from perron.realtime.connection import SocketConnection
 from perron.realtime.events import StateStaleEvent
@@ -106,13 +105,17 @@ class SocketServer:
     async def _handle_event(
         self, event_name: str, socket_id: str, *arguments: object
     ) -> dict[str, object]:
-        structlog.contextvars.bind_contextvars(request_id=uuid4().hex)
+        request_log = RequestLog("socket")
+        operation = event_name if event_name in self._routes else UNKNOWN_OPERATION
         try:
             reply = await self._dispatch_event(
                 event_name, socket_id, arguments[0] if arguments else {}
             )
         except Exception as error:  # noqa: BLE001 - A handler that raises sends no acknowledgement.
-            return {"ok": False, "error": to_perron_error(error).to_body().model_dump()}
+            body = to_perron_error(error).to_body()
+            request_log.record_outcome(operation, body.code)
+            return {"ok": False, "error": body.model_dump()}
+        request_log.record_outcome(operation, "ok")
         return {"ok": True, "data": reply.model_dump(mode="json")}
 
     async def _dispatch_event(self, event_name: str, socket_id: str, data: object) -> WireModel:
