@@ -17,12 +17,12 @@ class CommandGate:
         database: sqlite3.Connection,
         clock: ServerClock,
         journal: Journal,
-        release_lock: Callable[[int], None],
+        open_door: Callable[[UnlockCommand], None],
     ) -> None:
         self._database = database
         self._clock = clock
         self._journal = journal
-        self._release_lock = release_lock
+        self._open_door = open_door
 
     def execute_command(self, command: UnlockCommand) -> JournalEntry | None:
         """Return the journaled acknowledgement of `command`, or None if it is a repeat."""
@@ -42,7 +42,7 @@ class CommandGate:
             return self._journal.replace_report(
                 entry, Acknowledgement(command_id=command.command_id, result="expired")
             )
-        self._release_lock(command.open_duration_ms)
+        self._open_door(command)
         return entry
 
     def _check_deadline(self, command: UnlockCommand) -> CommandResult:

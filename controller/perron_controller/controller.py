@@ -126,6 +126,8 @@ class Controller:
         except (ConnectionLostError, RequestRefusedError) as error:
             # No fallback to the cache: the server may have spent the use already.
             logger.warning("Code entry %s failed: %s", entry.request_id, error)
+        # Fetches the new failure count, so that cutting the network does not lift a lockout.
+        self._synchronizer.request_pass()
 
     async def _handle_unlock(self, payload: JsonValue) -> None:
         entry = self._door.command_gate.execute_command(UnlockCommand.model_validate(payload))

@@ -16,7 +16,7 @@ from perron_controller.keypad import CodeBuffer
 from perron_controller.loitering_monitor import LoiteringMonitor
 from perron_controller.offline_codes import OfflineCodes
 from perron_controller.opening_monitor import OpeningMonitor
-from perron_controller.protocol import DoorPosition, HeartbeatReply, Report
+from perron_controller.protocol import DoorPosition, HeartbeatReply, Report, UnlockCommand
 
 OFFLINE_OPEN_DURATION_MS = 5000
 SERVER_SETTINGS_DOCUMENT = "server_settings"
@@ -32,7 +32,7 @@ class Door:
     ) -> None:
         self.clock = ServerClock(database, host_clock)
         self.journal = Journal(database, self.clock)
-        self.command_gate = CommandGate(database, self.clock, self.journal, self._release_lock)
+        self.command_gate = CommandGate(database, self.clock, self.journal, self._obey_command)
         self.offline_codes = OfflineCodes(database, self.clock, self.journal)
         self.has_keypad = hardware.keypad is not None
         self._hardware = hardware
@@ -82,6 +82,11 @@ class Door:
             self._opening_monitor.server_passage_limit = settings.passage_limit
             with self._database:
                 write_document(self._database, SERVER_SETTINGS_DOCUMENT, settings)
+
+    def _obey_command(self, command: UnlockCommand) -> None:
+        self._release_lock(command.open_duration_ms)
+        if command.code_id:
+            self.offline_codes.deduct_use(command.code_id)
 
     def _release_lock(self, duration_ms: int) -> None:
         self._hardware.relay.start_pulse(duration_ms)

@@ -8,6 +8,7 @@ from uuid import UUID
 from perron_controller.clock import ServerClock
 from perron_controller.database import erase_document, read_document, write_document
 from perron_controller.journal import Journal
+from perron_controller.lockout import record_failure
 from perron_controller.protocol import (
     AnomalyReport,
     CachedCode,
@@ -46,27 +47,27 @@ class OfflineCodes:
         with self._database:
             if cache is None or now_ms is None or now_ms >= cache.expires_at_ms:
                 report = OfflineEntryReport(refusal_reason="controller_offline")
-            elif cache.locked_until_ms is not None and now_ms < cache.locked_until_ms:
+            elif now_ms < cache.lockout.locked_until_ms:
                 report = OfflineEntryReport(refusal_reason="keypad_locked")
             else:
                 report = _spend_use(cache, code, now_ms)
-                if report.refusal_reason:
-                    self._record_failure(cache, now_ms)
+                if report.refusal_reason and record_failure(cache.lockout, now_ms):
+                    report.locked_until_ms = cache.lockout.locked_until_ms
+                    self._journal.append_report(AnomalyReport(kind="repeated_failed_codes"))
                 write_document(self._database, CACHE_DOCUMENT, cache)
             self._journal.append_report(report)
         return report.refusal_reason is None
 
-    def _record_failure(self, cache: CodeCache, now_ms: int) -> None:
-        longest_window_ms = max(rule.window_ms for rule in cache.lockout_rules)
-        cache.failure_times_ms = [*_list_failures(cache, now_ms - longest_window_ms), now_ms]
-        lock_durations_ms = [
-            rule.lock_ms
-            for rule in cache.lockout_rules
-            if len(_list_failures(cache, now_ms - rule.window_ms)) >= rule.failure_count
-        ]
-        if lock_durations_ms:
-            cache.locked_until_ms = now_ms + max(lock_durations_ms)
-            self._journal.append_report(AnomalyReport(kind="repeated_failed_codes"))
+    def deduct_use(self, code_id: UUID) -> None:
+        """Count an online use, in case the connection drops before the next refresh."""
+        cache = read_document(self._database, CACHE_DOCUMENT, CodeCache)
+        if cache is None:
+            return
+        for cached_code in cache.codes:
+            if cached_code.code_id == code_id:
+                cached_code.remaining_uses -= 1
+        with self._database:
+            write_document(self._database, CACHE_DOCUMENT, cache)
 
     def _count_unreported_uses(self) -> Counter[UUID | None]:
         reports = [
@@ -75,10 +76,6 @@ class OfflineCodes:
             if entry.event_name == OfflineEntryReport.event_name
         ]
         return Counter(report.code_id for report in reports if report.refusal_reason is None)
-
-
-def _list_failures(cache: CodeCache, since_ms: int) -> list[int]:
-    return [time_ms for time_ms in cache.failure_times_ms if time_ms > since_ms]
 
 
 def _spend_use(cache: CodeCache, code: str, now_ms: int) -> OfflineEntryReport:

@@ -42,6 +42,7 @@ class UnlockCommand(Message):
     command_id: UUID
     deadline_ms: int
     open_duration_ms: int = Field(gt=0, le=MAX_OPEN_DURATION_MS)
+    code_id: UUID | None = None
 
 
 class VisitorActivity(Message):
@@ -60,6 +61,13 @@ class LockoutRule(Message):
     lock_ms: int
 
 
+class Lockout(Message):
+    short_rule: LockoutRule
+    long_rule: LockoutRule
+    failure_times_ms: list[int]
+    locked_until_ms: int
+
+
 class CachedCode(Message):
     code_id: UUID
     code_hash: str
@@ -72,9 +80,7 @@ class CodeCache(Message):
     key: str = Field(repr=False)
     expires_at_ms: int
     codes: list[CachedCode]
-    lockout_rules: list[LockoutRule]
-    failure_times_ms: list[int]
-    locked_until_ms: int | None
+    lockout: Lockout
 
 
 class CodeCacheReply(Message):
@@ -116,3 +122,4 @@ class OfflineEntryReport(Report):
     request_id: UUID = Field(default_factory=uuid4)
     code_id: UUID | None = None
     refusal_reason: RefusalReason | None
+    locked_until_ms: int | None = None

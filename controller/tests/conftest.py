@@ -12,6 +12,7 @@ from perron_controller.protocol import (
     CachedCode,
     CodeCache,
     HeartbeatReply,
+    Lockout,
     LockoutRule,
     UnlockCommand,
 )
@@ -122,12 +123,12 @@ class DoorHarness:
             key=CACHE_KEY.hex(),
             expires_at_ms=self.server_time_ms + 24 * HOUR_MS,
             codes=[CachedCode(**fields | overrides)],
-            lockout_rules=[
-                LockoutRule(failure_count=5, window_ms=120_000, lock_ms=60_000),
-                LockoutRule(failure_count=20, window_ms=HOUR_MS, lock_ms=900_000),
-            ],
-            failure_times_ms=[],
-            locked_until_ms=None,
+            lockout=Lockout(
+                short_rule=LockoutRule(failure_count=5, window_ms=120_000, lock_ms=60_000),
+                long_rule=LockoutRule(failure_count=20, window_ms=HOUR_MS, lock_ms=900_000),
+                failure_times_ms=[],
+                locked_until_ms=0,
+            ),
         )
 
     def cache_code(self, code, **overrides):

@@ -2,13 +2,17 @@
 
 from uuid import UUID
 
+from sqlmodel import select
+
 from perron.alerts.service import raise_arrival_alert
 from perron.context import Transaction
 from perron.models.access_code import AccessCode
+from perron.models.access_code_entry_point import AccessCodeEntryPoint
 from perron.models.entry_point import EntryPoint
 from perron.models.unlock_event import UnlockEvent
 from perron.realtime.events import CodeUpdateEvent
 from perron.realtime.rooms import get_user_room
+from perron.unlocks.notices import notify_codes_changed
 
 
 async def adjust_code_uses(transaction: Transaction, code_id: UUID, difference: int) -> None:
@@ -35,3 +39,9 @@ async def _announce_code_change(transaction: Transaction, access_code: AccessCod
     transaction.emit(
         CodeUpdateEvent(building_id=access_code.building_id), get_user_room(access_code.created_by)
     )
+    entry_point_ids = await transaction.session.exec(
+        select(AccessCodeEntryPoint.entry_point_id).where(
+            AccessCodeEntryPoint.access_code_id == access_code.id
+        )
+    )
+    await notify_codes_changed(transaction, entry_point_ids.all())

@@ -25,6 +25,7 @@ class UnlockCommandEvent(ServerEvent):
     command_id: UUID
     deadline_ms: EpochMs
     open_duration_ms: int
+    code_id: UUID | None
 
 
 class VisitorActivityEvent(ServerEvent):

@@ -80,6 +80,7 @@ async def execute_request(context: AppContext, recorded: RecordedRequest) -> Unl
                     command_id=event.id,
                     deadline_ms=to_epoch_ms(event.pending_until),
                     open_duration_ms=open_duration_ms,
+                    code_id=event.code_id,
                 )
                 await context.events.emit(command, [get_controller_room(recorded.controller_id)])
             reason = await wait_for_outcome(context, outcomes, event.id, event.pending_until)
