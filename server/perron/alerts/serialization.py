@@ -12,6 +12,6 @@ def serialize_alert(alert: Alert, call: Call | None, time_zone: str, now: dateti
         **alert.model_dump(exclude={"at", "reviewed_at"}),
         at=to_local_time(alert.at, time_zone),
         reviewed_at=to_local_time(alert.reviewed_at, time_zone) if alert.reviewed_at else None,
-        call_state=call.state if call else None,
+        call_state=call.get_state_at(now) if call else None,
         snapshot_url=snapshot_path if alert.is_snapshot_stored else None,
     )

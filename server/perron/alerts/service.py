@@ -10,6 +10,7 @@ from perron.alerts.audiences import list_audience_rooms
 from perron.alerts.schemas import AlertNewEvent, AlertUpdateEvent, SnapshotRequestEvent
 from perron.alerts.serialization import serialize_alert
 from perron.context import Transaction
+from perron.devices.notifications import push_alert
 from perron.models.access_code import AccessCode
 from perron.models.alert import Alert, AlertAudience, AlertSeverity, AlertType, AnomalyKind
 from perron.models.building import Building
@@ -121,3 +122,4 @@ async def _insert_and_publish(transaction: Transaction, alert: Alert, call: Call
             SnapshotRequestEvent(alert_id=alert.id),
             rooms.get_entry_point_kiosks_room(alert.entry_point_id),
         )
+    await push_alert(transaction, alert)

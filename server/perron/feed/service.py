@@ -11,7 +11,7 @@ from perron.auth.callers import Member
 from perron.context import AppContext
 from perron.core.time_zones import to_local_time
 from perron.feed.schemas import FeedAlert, FeedItem, FeedUnlock
-from perron.models.unlock_event import UnlockEvent, UnlockMethod
+from perron.models.unlock_event import UnlockEvent, UnlockMethod, build_settled_condition
 
 FEED_LENGTH = 20
 
@@ -25,6 +25,7 @@ async def _list_unlock_events(context: AppContext, member: Member) -> Sequence[U
         .where(
             UnlockEvent.building_id == member.building.id,
             col(UnlockEvent.method).in_(FEED_METHODS),
+            build_settled_condition(context.clock.get_time()),
         )
         .order_by(col(UnlockEvent.at).desc())
         .limit(FEED_LENGTH)
