@@ -3,10 +3,11 @@ from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, Field, NaiveDatetime, StringConstraints, WithJsonSchema
+from pydantic import Field, StringConstraints
 
 from perron.core.pagination import Page, PageQuery
 from perron.core.schemas import EpochMs, SingleLine, SixDigitCode, WireModel
+from perron.core.time_zones import WallClock
 from perron.models.access_code import AccessCodeCategory, AccessCodeStatus
 from perron.models.entry_point import EntryPointKind
 
@@ -16,21 +17,6 @@ MAX_USES = 10
 MAX_WINDOW_MINUTES = 7 * 24 * 60
 MAX_ENTRY_POINTS = 200
 MAX_ATTEMPT_NUMBER = 10_000
-# Time zone conversion overflows near the years 1 and 9999.
-SUPPORTED_YEARS = range(2000, 3000)
-
-
-def require_supported_year(wall_clock: datetime) -> datetime:
-    if wall_clock.year not in SUPPORTED_YEARS:
-        raise ValueError(f"year must be from {SUPPORTED_YEARS[0]} to {SUPPORTED_YEARS[-1]}")
-    return wall_clock
-
-
-WallClock = Annotated[
-    NaiveDatetime,
-    AfterValidator(require_supported_year),
-    WithJsonSchema({"type": "string", "pattern": r"^\d{4}-\d{2}-\d{2}T\d{2}:\d{2}$"}),
-]
 
 
 class DurationWindow(WireModel):

@@ -5,7 +5,10 @@ from datetime import UTC, datetime, timedelta
 from functools import cache
 from typing import Annotated
 
-from pydantic import AfterValidator
+from pydantic import AfterValidator, NaiveDatetime, WithJsonSchema
+
+# Time zone conversion overflows near the years 1 and 9999.
+SUPPORTED_YEARS = range(2000, 3000)
 
 # zoneinfo prefers the host's files, which can predate the 2026 Canadian rule changes.
 zoneinfo.reset_tzpath([])
@@ -26,6 +29,19 @@ def parse_time_zone(name: str) -> str:
 
 
 TimeZoneName = Annotated[str, AfterValidator(parse_time_zone)]
+
+
+def require_supported_year(wall_clock: datetime) -> datetime:
+    if wall_clock.year not in SUPPORTED_YEARS:
+        raise ValueError(f"year must be from {SUPPORTED_YEARS[0]} to {SUPPORTED_YEARS[-1]}")
+    return wall_clock
+
+
+WallClock = Annotated[
+    NaiveDatetime,
+    AfterValidator(require_supported_year),
+    WithJsonSchema({"type": "string", "pattern": r"^\d{4}-\d{2}-\d{2}T\d{2}:\d{2}$"}),
+]
 
 
 def to_local_time(instant: datetime, time_zone: str) -> datetime:
