@@ -529,13 +529,22 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
-        sa.Column("credential_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("credential_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("identity_public_key", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("pairing_code_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
         sa.Column("pairing_expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
         sa.Column("paired_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
-        sa.Column("manager_pin_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("manager_pin_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("last_seen_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column(
+            "lock_state",
+            sa.Enum(
+                "locked", "pinned", "unlocked", name="kiosklockstate", native_enum=False, length=40
+            ),
+            nullable=True,
+        ),
+        sa.Column("camera_allowed", sa.Boolean(), nullable=True),
+        sa.Column("microphone_allowed", sa.Boolean(), nullable=True),
         sa.ForeignKeyConstraint(
             ["building_id"],
             ["buildings.id"],
@@ -546,7 +555,7 @@ def upgrade() -> None:
             ["entry_point_id"],
             ["entry_points.id"],
             name=op.f("fk_kiosks_entry_point_id"),
-            ondelete="SET NULL",
+            ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_kiosks")),
         sa.UniqueConstraint("credential_hash", name=op.f("uq_kiosks_credential_hash")),

@@ -2,10 +2,10 @@ import hashlib
 from base64 import b64decode
 
 import pytest
-from perron.models.keypad_state import KeypadState
 
 from perron.core.clock import to_epoch_ms
 from perron.kiosks.unpairing import unpair_entry_point_kiosks
+from perron.models.keypad_state import KeypadState
 from perron.models.kiosk import Kiosk
 from tests.support.socket_client import HandshakeRefusedError
 
