@@ -7,6 +7,13 @@ export const TEXT_STYLES = {
     fontWeight: '700',
     letterSpacing: -2,
   },
+  kioskHeadline: {
+    fontSize: 52,
+    lineHeight: 60,
+    fontWeight: '700',
+    letterSpacing: -1,
+  },
+  kioskKey: { fontSize: 40, lineHeight: 48, fontWeight: '400' },
   kioskTitle: {
     fontSize: 36,
     lineHeight: 44,

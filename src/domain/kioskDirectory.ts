@@ -1,0 +1,144 @@
+import type { DirectoryEntry } from './api';
+
+/** A row shows a name or a unit label, never both, so a visitor cannot learn where someone lives. */
+export interface DirectoryRow {
+  id: string;
+  kind: 'name' | 'unit';
+  entry: DirectoryEntry;
+  /** The normalized words of the displayed text. */
+  words: string[];
+  /** `words` with nothing between them, so that `obrien` finds O'Brien. */
+  searchKey: string;
+  sortKey: string;
+}
+
+/** Normalized and sorted once per directory change, so that a keystroke only filters. */
+export interface DirectoryIndex {
+  nameRows: DirectoryRow[];
+  unitRows: DirectoryRow[];
+}
+
+const COMBINING_MARKS = /[\u0300-\u036f]/g;
+const APOSTROPHES = /['‘’ʼ`´]/g;
+const WORD_SEPARATORS = /[\s\-\u2010-\u2015.,;:&/()#"]+/;
+const UNIT_PREFIX = /^(unite?|apt|app|appartement|apartment|suite|logement)$/;
+/** Letters that Unicode does not decompose into a base letter and an accent. */
+const LETTER_REPLACEMENTS: Record<string, string> = {
+  æ: 'ae',
+  œ: 'oe',
+  ß: 'ss',
+  ø: 'o',
+  đ: 'd',
+  ł: 'l',
+  ı: 'i',
+};
+
+function splitWords(text: string): string[] {
+  return text.replace(APOSTROPHES, '').split(WORD_SEPARATORS).filter(Boolean);
+}
+
+function normalizeWords(text: string): string[] {
+  return splitWords(
+    text
+      .toLowerCase()
+      .normalize('NFD')
+      .replace(COMBINING_MARKS, '')
+      .replace(/[^a-z]/g, letter => LETTER_REPLACEMENTS[letter] ?? letter),
+  );
+}
+
+function removeLeadingZeros(text: string): string {
+  return text.replace(/^0+(?=.)/, '');
+}
+
+function buildNameRow(entry: DirectoryEntry): DirectoryRow {
+  const words = normalizeWords(entry.directoryName);
+  return {
+    id: `name:${entry.unitId}`,
+    kind: 'name',
+    entry,
+    words,
+    searchKey: words.join(''),
+    // Leading initials go last, which files "É. Côté" under C.
+    sortKey: words.join(' ').replace(/^((?:\S )+)(.+)$/, '$2 $1'),
+  };
+}
+
+function buildUnitRow(entry: DirectoryEntry): DirectoryRow {
+  const words = normalizeWords(entry.label);
+  return {
+    id: `unit:${entry.unitId}`,
+    kind: 'unit',
+    entry,
+    words,
+    searchKey: words.join(''),
+    // Padding sorts 2 before 10.
+    sortKey: words.join(' ').replace(/\d+/g, digits => digits.padStart(8, '0')),
+  };
+}
+
+function compareRows(first: DirectoryRow, second: DirectoryRow): number {
+  if (first.sortKey === second.sortKey) {
+    return 0;
+  }
+  return first.sortKey < second.sortKey ? -1 : 1;
+}
+
+export function buildDirectoryIndex(
+  entries: readonly DirectoryEntry[],
+): DirectoryIndex {
+  return {
+    nameRows: entries
+      .filter(entry => entry.directoryName !== '')
+      .map(buildNameRow)
+      .sort(compareRows),
+    unitRows: entries.map(buildUnitRow).sort(compareRows),
+  };
+}
+
+/** Names in which every term starts a word come first: Côté, then Northcote. */
+function searchNames(rows: DirectoryRow[], terms: string[]): DirectoryRow[] {
+  const matches = rows.filter(row =>
+    terms.every(term => row.searchKey.includes(term)),
+  );
+  const isPrefixMatch = (row: DirectoryRow) =>
+    terms.every(term => row.words.some(word => word.startsWith(term)));
+  return [
+    ...matches.filter(isPrefixMatch),
+    ...matches.filter(row => !isPrefixMatch(row)),
+  ];
+}
+
+function searchUnits(rows: DirectoryRow[], terms: string[]): DirectoryRow[] {
+  const typedKey = terms.join('');
+  const numberKey = removeLeadingZeros(
+    terms.filter(term => !UNIT_PREFIX.test(term)).join(''),
+  );
+  return rows.filter(
+    ({ searchKey }) =>
+      searchKey.startsWith(typedKey) ||
+      (numberKey !== '' && removeLeadingZeros(searchKey).startsWith(numberKey)),
+  );
+}
+
+/** Ignores case, accents, hyphens and apostrophes. An empty `query` lists every name. */
+export function searchDirectory(
+  index: DirectoryIndex,
+  query: string,
+): DirectoryRow[] {
+  const terms = normalizeWords(query);
+  if (terms.length === 0) {
+    return index.nameRows;
+  }
+  const unitMatches = searchUnits(index.unitRows, terms);
+  if (unitMatches.length > 0 && /\d/.test(query)) {
+    return unitMatches;
+  }
+  return [...searchNames(index.nameRows, terms), ...unitMatches];
+}
+
+/** Returns the first letters of the first and last words: "ÉC" for "É. Côté". */
+export function getInitials(name: string): string {
+  const [first = '', ...others] = splitWords(name).map(([letter]) => letter);
+  return (first + (others.at(-1) ?? '')).toUpperCase();
+}
