@@ -58,7 +58,7 @@ export function createFakeSocketServer(httpServer: HttpServer) {
       [...io.sockets.sockets.values()].map(
         socket => socket.handshake.auth.token,
       ),
-    refuseHandshake(token: string, code = 'unauthenticated') {
+    refuseHandshake(token: string, code = 'unauthorized') {
       refusedTokens.set(token, code);
     },
     disconnectSockets: () => io.disconnectSockets(true),

@@ -18,6 +18,7 @@ export * from './LargeHeader';
 export * from './ListGroup';
 export * from './ListRow';
 export * from './Logo';
+export * from './OfflineBanner';
 export * from './OptionSheet';
 export * from './PagedList';
 export * from './Pill';

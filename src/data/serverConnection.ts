@@ -1,0 +1,40 @@
+import type {
+  AppLifecycle,
+  BackgroundTimer,
+  Network,
+} from '../domain/platform/device';
+import type { Credentials } from './credentials';
+import { createHttpClient } from './httpClient';
+import { createSocketClient } from './socketClient';
+
+interface ConnectionPlatform {
+  serverUrl: string;
+  appLifecycle: AppLifecycle;
+  backgroundTimer: BackgroundTimer;
+  network: Network;
+}
+
+/** Creates the HTTP and socket clients of one identity: a phone's session or a kiosk. */
+export function createServerConnection(
+  { serverUrl, appLifecycle, backgroundTimer, network }: ConnectionPlatform,
+  credentials: Credentials,
+) {
+  const client = createHttpClient(serverUrl, credentials);
+  const socket = createSocketClient(serverUrl, credentials, backgroundTimer);
+
+  // While the device sleeps, its monotonic clock stops and its socket can die unnoticed.
+  appLifecycle.onForegroundChange(isForeground => {
+    if (isForeground) {
+      socket.checkConnection();
+    }
+  });
+  network.onConnectivityChange(isConnected => {
+    if (isConnected) {
+      socket.checkConnection();
+    } else {
+      socket.reportNetworkLoss();
+    }
+  });
+
+  return { client, socket };
+}

@@ -1,0 +1,6 @@
+import type { Platform } from '../../infrastructure/platform';
+import { useContainer } from './useContainer';
+
+export function usePlatform(): Platform {
+  return useContainer().platform;
+}

@@ -1,0 +1,5 @@
+import type { Core } from '../container/createCore';
+
+export function createKioskManagementModule(_core: Core) {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Core } from '../container/createCore';
+
+export function createNotificationsModule(_core: Core) {
+  return { isRingingEnabled: (): boolean => true };
+}

@@ -1,0 +1,3 @@
+export type AlertsParamList = {};
+
+export const alertsRoutes = null;

@@ -1,0 +1,3 @@
+export type CodesParamList = {};
+
+export const codesRoutes = null;

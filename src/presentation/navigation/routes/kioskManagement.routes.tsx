@@ -1,0 +1,3 @@
+export type KioskManagementParamList = {};
+
+export const kioskManagementRoutes = null;

@@ -1,0 +1,3 @@
+export function useHasCall(): boolean {
+  return false;
+}

@@ -1,0 +1,3 @@
+export function KioskApp() {
+  return null;
+}

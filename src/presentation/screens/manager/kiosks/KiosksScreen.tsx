@@ -1,0 +1,3 @@
+export function KiosksScreen() {
+  return null;
+}

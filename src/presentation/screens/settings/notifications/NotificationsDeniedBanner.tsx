@@ -1,0 +1,3 @@
+export function NotificationsDeniedBanner() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PermissionsSection() {
+  return null;
+}
