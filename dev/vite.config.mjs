@@ -1,0 +1,72 @@
+import path from 'node:path';
+import { defineConfig } from 'vite';
+import { PREVIEW_PATH } from './browser/deviceOptions';
+import { getServicePort, getServiceUrl, HOST } from './scripts/ports';
+import { workletsPlugin } from './vite/workletsPlugin.mjs';
+
+// The `.web` extensions select the browser builds that libraries publish.
+const extensions = [
+  '.web.tsx',
+  '.web.ts',
+  '.web.js',
+  '.tsx',
+  '.ts',
+  '.mjs',
+  '.js',
+  '.json',
+];
+// moduleTypes: libraries publish JSX in .js files.
+// shimMissingExports: expo-modules-core imports type declarations as values.
+const rolldownOptions = {
+  moduleTypes: { '.js': 'jsx' },
+  shimMissingExports: true,
+};
+const serverOptions = {
+  host: HOST,
+  port: getServicePort('preview'),
+  strictPort: true,
+  // With one origin for every service, the API needs no CORS headers.
+  proxy: {
+    '/dev/': { target: getServiceUrl('tools') },
+    '/simulator/': { target: getServiceUrl('door') },
+    [`^(?!${PREVIEW_PATH}|/$)`]: { target: getServiceUrl('api'), ws: true },
+  },
+};
+
+export default defineConfig(({ mode }) => ({
+  base: PREVIEW_PATH,
+  cacheDir: '../build/vite',
+  // The `info` level prints a second address beside the one from `npm run dev`.
+  logLevel: 'warn',
+  plugins: [workletsPlugin],
+  oxc: { jsx: { runtime: 'automatic' } },
+  define: {
+    global: 'globalThis',
+    __DEV__: JSON.stringify(mode !== 'production'),
+    'process.env': { EXPO_OS: 'web' },
+  },
+  resolve: {
+    alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
+    extensions,
+  },
+  optimizeDeps: {
+    rolldownOptions: {
+      ...rolldownOptions,
+      resolve: { extensions },
+      plugins: [workletsPlugin],
+    },
+  },
+  build: {
+    outDir: '../build/preview',
+    emptyOutDir: true,
+    // Only tests load this build, and they report stack traces.
+    minify: false,
+    reportCompressedSize: false,
+    rolldownOptions: {
+      ...rolldownOptions,
+      input: [path.resolve('dev/index.html'), path.resolve('dev/device.html')],
+    },
+  },
+  server: serverOptions,
+  preview: serverOptions,
+}));
