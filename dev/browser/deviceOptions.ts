@@ -7,6 +7,11 @@ import type {
 /** Path of the dev page. The preview server proxies every path outside it. */
 export const PREVIEW_PATH = '/preview/';
 
+export const SCREEN_SIZES = {
+  phone: { width: 390, height: 844 },
+  tablet: { width: 1024, height: 700 },
+};
+
 export type PermissionStatuses = Record<PermissionName, PermissionStatus>;
 
 export interface KioskPairing {
@@ -20,7 +25,7 @@ export interface KioskPairing {
 export interface DeviceOptions {
   /** Namespace of the device's storage, so that frames of one origin stay separate. */
   id: string;
-  kind: 'phone' | 'tablet';
+  kind: keyof typeof SCREEN_SIZES;
   os?: Device['os'];
   /** Initial statuses. A permission that is not listed is granted. */
   permissions?: Partial<PermissionStatuses>;

@@ -9,6 +9,7 @@ import type {
   LocalNotification,
   NotificationTarget,
 } from '../../src/domain/platform/notifications';
+import type { PermissionName, PermissionStatus } from '../../src/domain/platform/permissions';
 import type { Unsubscribe } from '../../src/domain/platform/subscription';
 import type { DeviceOptions, PermissionStatuses } from './deviceOptions';
 
@@ -103,11 +104,23 @@ export function subscribeToInput<Key extends keyof DeviceInputs>(
   });
 }
 
-export function setPermissions(
+export function setPermission(
   simulator: DeviceSimulator,
-  statuses: Partial<PermissionStatuses>,
+  name: PermissionName,
+  status: PermissionStatus,
 ) {
   simulator.setState(({ permissions }) => ({
-    permissions: { ...permissions, ...statuses },
+    permissions: { ...permissions, [name]: status },
   }));
+}
+
+/** Simulates a user who changes a permission in system settings and returns to the app. */
+export function changeSystemPermission(
+  simulator: DeviceSimulator,
+  name: PermissionName,
+  status: PermissionStatus,
+) {
+  simulator.setState({ isForeground: false });
+  setPermission(simulator, name, status);
+  simulator.setState({ isForeground: true });
 }

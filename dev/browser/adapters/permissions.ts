@@ -1,5 +1,5 @@
 import type { Permissions } from '../../../src/domain/platform/permissions';
-import { type DeviceSimulator, setPermissions } from '../deviceSimulator';
+import { changeSystemPermission, type DeviceSimulator, setPermission } from '../deviceSimulator';
 
 export function createBrowserPermissions(
   simulator: DeviceSimulator,
@@ -10,16 +10,11 @@ export function createBrowserPermissions(
     async requestPermission(name) {
       const { permissions, permissionPromptResult } = simulator.getState();
       if (permissions[name] === 'requestable') {
-        setPermissions(simulator, { [name]: permissionPromptResult });
+        setPermission(simulator, name, permissionPromptResult);
       }
       return simulator.getState().permissions[name];
     },
 
-    /** Simulates a user who grants the permission in system settings and returns to the app. */
-    async openSettings(name) {
-      simulator.setState({ isForeground: false });
-      setPermissions(simulator, { [name]: 'granted' });
-      simulator.setState({ isForeground: true });
-    },
+    openSettings: async name => changeSystemPermission(simulator, name, 'granted'),
   };
 }
