@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { defineConfig } from 'vite';
 import { PREVIEW_PATH } from './browser/deviceOptions';
-import { getServicePort, getServiceUrl, HOST } from './scripts/ports';
+import { getLocalUrl, HOST, readPorts } from './scripts/ports';
 import { workletsPlugin } from './vite/workletsPlugin.mjs';
 
 // The `.web` extensions select the browser builds that libraries publish.
@@ -21,15 +21,16 @@ const rolldownOptions = {
   moduleTypes: { '.js': 'jsx' },
   shimMissingExports: true,
 };
+const ports = readPorts();
 const serverOptions = {
   host: HOST,
-  port: getServicePort('preview'),
+  port: ports.PREVIEW_PORT,
   strictPort: true,
   // With one origin for every service, the API needs no CORS headers.
   proxy: {
-    '/dev/': { target: getServiceUrl('tools') },
-    '/simulator/': { target: getServiceUrl('door') },
-    [`^(?!${PREVIEW_PATH}|/$)`]: { target: getServiceUrl('api'), ws: true },
+    '/dev/': { target: getLocalUrl(ports.TOOLS_PORT) },
+    '/simulator/': { target: getLocalUrl(ports.DOOR_PORT) },
+    [`^(?!${PREVIEW_PATH}|/$)`]: { target: getLocalUrl(ports.API_PORT), ws: true },
   },
 };
 

@@ -1,29 +1,28 @@
 /** The development services have no authentication, so they listen on loopback only. */
 export const HOST = '127.0.0.1';
 
+/** Each key is an environment variable that overrides its default. */
 const DEFAULT_PORTS = {
-  preview: 5173,
-  api: 8000,
-  tools: 8001,
-  door: 8002,
-  smtp: 1025,
-  metro: 8081,
+  PREVIEW_PORT: 5173,
+  API_PORT: 8000,
+  TOOLS_PORT: 8001,
+  DOOR_PORT: 8002,
+  SMTP_PORT: 1025,
+  METRO_PORT: 8081,
 };
 
-export type ServiceName = keyof typeof DEFAULT_PORTS;
+export type Ports = typeof DEFAULT_PORTS;
 
-export const SERVICE_NAMES = Object.keys(DEFAULT_PORTS) as ServiceName[];
+export const PORT_NAMES = Object.keys(DEFAULT_PORTS) as (keyof Ports)[];
 
-export function getPortVariable(service: ServiceName): string {
-  return `${service.toUpperCase()}_PORT`;
+export function readPorts(): Ports {
+  const ports = { ...DEFAULT_PORTS };
+  for (const name of PORT_NAMES) {
+    ports[name] = Number(process.env[name] ?? ports[name]);
+  }
+  return ports;
 }
 
-export function getServicePort(service: ServiceName): number {
-  return Number(
-    process.env[getPortVariable(service)] ?? DEFAULT_PORTS[service],
-  );
-}
-
-export function getServiceUrl(service: ServiceName): string {
-  return `http://${HOST}:${getServicePort(service)}`;
+export function getLocalUrl(port: number): string {
+  return `http://${HOST}:${port}`;
 }
