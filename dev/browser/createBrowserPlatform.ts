@@ -1,5 +1,4 @@
 import { version } from '../../package.json';
-import { createCryptography } from '../../src/infrastructure/calls/cryptography';
 import type { Platform } from '../../src/infrastructure/platform';
 import { createFakePushGateway } from '../push/fakePushGateway';
 import {
@@ -12,9 +11,7 @@ import {
 } from './adapters/notifications';
 import { createBrowserPermissions } from './adapters/permissions';
 import { createBrowserStorage } from './adapters/storage';
-import { BrowserVideoView } from './calls/BrowserVideoView';
-import { createBrowserCallAudio } from './calls/callAudio';
-import { createBrowserCallMedia } from './calls/callMedia';
+import { createBrowserCallAdapters } from './calls';
 import type { DeviceOptions } from './deviceOptions';
 import { type DeviceSimulator, subscribeToInput } from './deviceSimulator';
 import { BrowserDateTimePicker } from './picker/BrowserDateTimePicker';
@@ -73,13 +70,10 @@ export function createBrowserPlatform(
     notifications: createBrowserNotifications(simulator),
     pushGateway: createFakePushGateway(),
     callAlert: createBrowserCallAlert(simulator),
-    callAudio: createBrowserCallAudio(),
-    callMedia: createBrowserCallMedia({
+    ...createBrowserCallAdapters({
       permissions,
-      subject: kind === 'tablet' ? 'visitor' : 'resident',
+      cameraSubject: kind === 'tablet' ? 'visitor' : 'resident',
     }),
-    cryptography: createCryptography(crypto),
     DateTimePicker: BrowserDateTimePicker,
-    VideoView: BrowserVideoView,
   };
 }

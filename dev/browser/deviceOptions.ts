@@ -7,6 +7,9 @@ import type {
 /** Path of the dev page. The preview server proxies every path outside it. */
 export const PREVIEW_PATH = '/preview/';
 
+/** PIN of every kiosk that `kioskPairing` pairs. */
+export const MANAGER_PIN = '246810';
+
 export const SCREEN_SIZES = {
   phone: { width: 390, height: 844 },
   tablet: { width: 1024, height: 700 },
@@ -18,7 +21,6 @@ export interface KioskPairing {
   buildingId: string;
   entryPointId: string;
   managerEmail: string;
-  managerPin: string;
 }
 
 /** Describes one simulated device. It is passed in the URL of `device.html`. */

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import logoUrl from '../assets/logo.svg';
+import { MANAGER_PIN } from '../browser/deviceOptions';
 import type { Seed } from '../devTools';
 import { DeviceFrame } from './DeviceFrame';
 import { DoorPanel } from './door/DoorPanel';
@@ -12,10 +13,19 @@ function resetDevices() {
 }
 
 export function DevPage({ seed }: { seed: Seed }) {
-  const { resident, secondResident, manager, kioskPairing } = seed;
+  const { building } = seed;
+  const { manager } = building;
+  const unit = building.units[0]!;
+  const resident = unit.residents[0]!;
+  const secondResident = unit.residents[1]!;
+  const kioskPairing = {
+    buildingId: building.id,
+    entryPointId: building.entryPoints[0]!.id,
+    managerEmail: manager.email,
+  };
   const [visibleLogin, setVisibleLogin] = useState(secondResident);
-  // A recreated database has a new building id, which leaves stale credentials behind.
-  const getDeviceId = (name: string) => `${kioskPairing.buildingId}:${name}`;
+  // Credentials from an earlier database are invalid, so each database has its own devices.
+  const getDeviceId = (name: string) => `${seed.createdAt}:${name}`;
 
   return (
     <>
@@ -27,7 +37,7 @@ export function DevPage({ seed }: { seed: Seed }) {
             Sign in as <b>{resident.email}</b>
           </li>
           <li>
-            Call <b>{seed.directoryName}</b> from the kiosk
+            Call <b>{unit.directoryName}</b> from the kiosk
           </li>
           <li>Answer and unlock</li>
         </ol>
@@ -50,7 +60,7 @@ export function DevPage({ seed }: { seed: Seed }) {
         <div className="entrance">
           <DeviceFrame
             title="Kiosk"
-            subtitle={`${seed.buildingName} · Manager PIN ${kioskPairing.managerPin}`}
+            subtitle={`${building.name} · Manager PIN ${MANAGER_PIN}`}
             options={{ id: getDeviceId('kiosk'), kind: 'tablet', kioskPairing }}
           />
           <section className="card" aria-label="Door">
@@ -65,8 +75,8 @@ export function DevPage({ seed }: { seed: Seed }) {
         {[resident, secondResident, manager].map(login => (
           <DeviceFrame
             key={login.email}
-            title={login.name}
-            subtitle={`${login.description} · ${login.email}`}
+            title={login.name!}
+            subtitle={`${login === manager ? 'Manager' : unit.label} · ${login.email}`}
             isHidden={login !== resident && login !== visibleLogin}
             options={{
               id: getDeviceId(login.email),

@@ -4,7 +4,7 @@ import { createDevTools } from '../devTools';
 import { DevPage } from './DevPage';
 import './page.css';
 
-const seed = await createDevTools(location.origin).getSeed();
+const seed = await createDevTools(location.origin).applySeed();
 
 createRoot(document.getElementById('root')!).render(
   <QueryClientProvider client={new QueryClient()}>

@@ -1,0 +1,8 @@
+"""Development entry point of the API: `uvicorn dev.api:app`."""
+
+from dev.gateways import create_development_gateways
+from dev.settings import create_development_settings
+from perron.app import create_app
+
+settings = create_development_settings()
+app = create_app(settings, create_development_gateways(settings))
