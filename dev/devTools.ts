@@ -66,7 +66,10 @@ export function createDevTools(origin: string) {
       (await http.post<TokenPair>('/sessions', request)).data,
 
     /** Enrols a simulated controller, and resolves when it is online. */
-    async connectDoor(entryPoint: EntryPointFixture, thresholds?: DoorThresholds) {
+    async connectDoor(
+      entryPoint: EntryPointFixture,
+      thresholds?: DoorThresholds,
+    ) {
       const { id, name } = entryPoint;
       const credential = await enrolController(entryPoint);
       if (credential) {

@@ -30,7 +30,10 @@ const serverOptions = {
   proxy: {
     '/dev/': { target: getLocalUrl(ports.TOOLS_PORT) },
     '/simulator/': { target: getLocalUrl(ports.DOOR_PORT) },
-    [`^(?!${PREVIEW_PATH}|/$)`]: { target: getLocalUrl(ports.API_PORT), ws: true },
+    [`^(?!${PREVIEW_PATH}|/$)`]: {
+      target: getLocalUrl(ports.API_PORT),
+      ws: true,
+    },
   },
 };
 

@@ -9,7 +9,10 @@ import type {
   LocalNotification,
   NotificationTarget,
 } from '../../src/domain/platform/notifications';
-import type { PermissionName, PermissionStatus } from '../../src/domain/platform/permissions';
+import type {
+  PermissionName,
+  PermissionStatus,
+} from '../../src/domain/platform/permissions';
 import type { Unsubscribe } from '../../src/domain/platform/subscription';
 import type { DeviceOptions, PermissionStatuses } from './deviceOptions';
 

@@ -76,7 +76,9 @@ export function DevPage({ seed }: { seed: Seed }) {
           <DeviceFrame
             key={login.email}
             title={login.name!}
-            subtitle={`${login === manager ? 'Manager' : unit.label} · ${login.email}`}
+            subtitle={`${login === manager ? 'Manager' : unit.label} · ${
+              login.email
+            }`}
             isHidden={login !== resident && login !== visibleLogin}
             options={{
               id: getDeviceId(login.email),

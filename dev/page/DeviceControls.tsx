@@ -53,7 +53,11 @@ export function DeviceControls({ simulator }: { simulator: DeviceSimulator }) {
           icon={icon}
           isOn={permissions[name] === 'granted'}
           onChange={isOn =>
-            changeSystemPermission(simulator, name, isOn ? 'granted' : 'blocked')
+            changeSystemPermission(
+              simulator,
+              name,
+              isOn ? 'granted' : 'blocked',
+            )
           }
         />
       ))}

@@ -2,7 +2,10 @@ import { spawnSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { ConcurrentlyCommandInput, ConcurrentlyResult } from 'concurrently';
+import type {
+  ConcurrentlyCommandInput,
+  ConcurrentlyResult,
+} from 'concurrently';
 import { PREVIEW_PATH } from '../browser/deviceOptions';
 import { getLocalUrl, HOST, type Ports } from './ports';
 
@@ -20,7 +23,11 @@ export function runStorageCommand(name: string, environment?: Environment) {
   const { status, stdout, stderr } = spawnSync(
     PYTHON_PATH,
     ['-m', 'dev.storage_commands', name],
-    { cwd: 'server', encoding: 'utf8', env: { ...process.env, ...environment } },
+    {
+      cwd: 'server',
+      encoding: 'utf8',
+      env: { ...process.env, ...environment },
+    },
   );
   if (status !== 0) {
     throw new Error(stderr.trim());
@@ -40,7 +47,8 @@ export function createServiceCommands(
   const pythonModules = {
     api: `${uvicorn} --port ${ports.API_PORT} dev.api:app`,
     // The default scheduler writes a state file, which parallel runs would share.
-    worker: 'celery --quiet --app dev.worker worker --beat --scheduler celery.beat:Scheduler --without-mingle --without-gossip',
+    worker:
+      'celery --quiet --app dev.worker worker --beat --scheduler celery.beat:Scheduler --without-mingle --without-gossip',
     tools: `${uvicorn} --port ${ports.TOOLS_PORT} dev.tools.app:app`,
     door: `dev.door_simulator --port ${ports.DOOR_PORT} --server-url ${apiUrl}`,
   };
@@ -51,7 +59,11 @@ export function createServiceCommands(
       cwd: path.resolve('server'),
       env,
     })),
-    { name: 'preview', command: `node_modules/.bin/vite ${viteCommand} dev`, env },
+    {
+      name: 'preview',
+      command: `node_modules/.bin/vite ${viteCommand} dev`,
+      env,
+    },
   ];
 }
 
@@ -60,7 +72,10 @@ async function isResponding(url: string): Promise<boolean> {
   return response?.ok ?? false;
 }
 
-export async function waitForServices({ commands }: ConcurrentlyResult, ports: Ports) {
+export async function waitForServices(
+  { commands }: ConcurrentlyResult,
+  ports: Ports,
+) {
   const deadlineMs = Date.now() + READINESS_TIMEOUT_MS;
   const urls = [
     `${getLocalUrl(ports.API_PORT)}/ready`,
@@ -72,10 +87,14 @@ export async function waitForServices({ commands }: ConcurrentlyResult, ports: P
     while (!(await isResponding(url))) {
       const exitedCommand = commands.find(({ state }) => state === 'exited');
       if (exitedCommand) {
-        throw new Error(`The ${exitedCommand.name} process exited at start-up.`);
+        throw new Error(
+          `The ${exitedCommand.name} process exited at start-up.`,
+        );
       }
       if (Date.now() > deadlineMs) {
-        throw new Error(`${url} did not respond in ${READINESS_TIMEOUT_MS} ms.`);
+        throw new Error(
+          `${url} did not respond in ${READINESS_TIMEOUT_MS} ms.`,
+        );
       }
       await sleep(READINESS_INTERVAL_MS);
     }

@@ -1,5 +1,9 @@
 import type { DevTools, DoorThresholds } from '../../dev/devTools';
-import type { BuildingInput, EntryPointFixture, EntryPointInput } from '../../dev/fixtureTypes';
+import type {
+  BuildingInput,
+  EntryPointFixture,
+  EntryPointInput,
+} from '../../dev/fixtureTypes';
 
 interface EntryPointOptions extends EntryPointInput {
   /** `online` by default. An `offline` controller is enrolled but has never connected. */
@@ -48,7 +52,10 @@ async function addController(
   }
 }
 
-export async function createTestBuilding(devTools: DevTools, options?: BuildingOptions) {
+export async function createTestBuilding(
+  devTools: DevTools,
+  options?: BuildingOptions,
+) {
   const input = { ...DEFAULT_BUILDING, ...options };
   const building = await devTools.createBuilding(input);
   await Promise.all(

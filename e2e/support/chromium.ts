@@ -9,9 +9,12 @@ function findChromium(): string {
   const candidates = EXECUTABLE_NAMES.flatMap(name =>
     directories.map(directory => path.join(directory, name)),
   );
-  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
+  const executablePath =
+    process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
   if (!executablePath) {
-    throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
+    throw new Error(
+      'Chromium is not on PATH. Install it, or set CHROMIUM_PATH.',
+    );
   }
   return executablePath;
 }

@@ -29,7 +29,9 @@ export const test = serverTest.extend<DeviceFixtures>({
   watchPageErrors: async ({ baseURL }, provide) => {
     const errors: string[] = [];
     await provide(context =>
-      context.on('weberror', event => errors.push(event.error().stack || event.error().message)),
+      context.on('weberror', event =>
+        errors.push(event.error().stack || event.error().message),
+      ),
     );
     expect(errors, `uncaught errors in pages of ${baseURL}`).toEqual([]);
   },
@@ -42,7 +44,9 @@ export const test = serverTest.extend<DeviceFixtures>({
   openDevice: async ({ browser, variant, watchPageErrors }, provide) => {
     const contexts: BrowserContext[] = [];
     await provide(async options => {
-      const context = await browser.newContext(createContextOptions(variant, options.kind));
+      const context = await browser.newContext(
+        createContextOptions(variant, options.kind),
+      );
       contexts.push(context);
       watchPageErrors(context);
       const page = await context.newPage();
@@ -53,7 +57,9 @@ export const test = serverTest.extend<DeviceFixtures>({
   },
 
   openPhone: ({ openDevice }, provide) =>
-    provide((user, options) => openDevice({ kind: 'phone', signedInEmail: user?.email, ...options })),
+    provide((user, options) =>
+      openDevice({ kind: 'phone', signedInEmail: user?.email, ...options }),
+    ),
 
   openKiosk: ({ openDevice }, provide) =>
     provide((building, { entryPointId, ...options } = {}) => {
@@ -66,5 +72,7 @@ export const test = serverTest.extend<DeviceFixtures>({
     }),
 
   captureScreen: ({ variant }, provide) =>
-    provide((page, name) => saveScreenshot(page, `build/screenshots/${variant.name}/${name}.png`)),
+    provide((page, name) =>
+      saveScreenshot(page, `build/screenshots/${variant.name}/${name}.png`),
+    ),
 });

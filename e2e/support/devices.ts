@@ -1,6 +1,12 @@
 import type { BrowserContextOptions, Page } from '@playwright/test';
-import { createDeviceUrl, type DeviceOptions } from '../../dev/browser/deviceOptions';
-import type { DeviceInputs, DeviceState } from '../../dev/browser/deviceSimulator';
+import {
+  createDeviceUrl,
+  type DeviceOptions,
+} from '../../dev/browser/deviceOptions';
+import type {
+  DeviceInputs,
+  DeviceState,
+} from '../../dev/browser/deviceSimulator';
 import type { Variant } from './variants';
 
 export function createContextOptions(
@@ -25,6 +31,9 @@ export function readDeviceState(page: Page): Promise<DeviceState> {
   return page.evaluate(() => window.deviceSimulator.getState());
 }
 
-export async function setDeviceState(page: Page, inputs: Partial<DeviceInputs>) {
+export async function setDeviceState(
+  page: Page,
+  inputs: Partial<DeviceInputs>,
+) {
   await page.evaluate(state => window.deviceSimulator.setState(state), inputs);
 }

@@ -17,7 +17,11 @@ function hashInputs(): string {
 export function buildPreview() {
   const markerPath = `build/preview/${hashInputs()}`;
   if (!existsSync(markerPath)) {
-    execFileSync('node_modules/.bin/vite', ['build', 'dev', '--logLevel=error'], { stdio: 'inherit' });
+    execFileSync(
+      'node_modules/.bin/vite',
+      ['build', 'dev', '--logLevel=error'],
+      { stdio: 'inherit' },
+    );
     writeFileSync(markerPath, '');
   }
 }

@@ -14,7 +14,11 @@ function waitForStableDocument(page: Page) {
           clearTimeout(timeoutId);
           timeoutId = setTimeout(resolve, quietPeriodMs);
         });
-        observer.observe(document.body, { attributes: true, childList: true, subtree: true });
+        observer.observe(document.body, {
+          attributes: true,
+          childList: true,
+          subtree: true,
+        });
         setTimeout(() => observer.disconnect(), maxWaitMs);
       }),
     [QUIET_PERIOD_MS, MAX_WAIT_MS],

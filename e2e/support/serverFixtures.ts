@@ -4,7 +4,11 @@ import { createDevTools, type DevTools } from '../../dev/devTools';
 import type { Environment } from '../../dev/scripts/services';
 import { type Client, createClient } from '../../src/data/generated/client';
 import { createI18n } from '../../src/presentation/i18n';
-import { type BuildingOptions, createTestBuilding, type TestBuilding } from './buildings';
+import {
+  type BuildingOptions,
+  createTestBuilding,
+  type TestBuilding,
+} from './buildings';
 import { startStack } from './stack';
 import { type Variant, VARIANTS } from './variants';
 
@@ -46,20 +50,31 @@ export const serverTest = baseTest.extend<ServerFixtures>({
   createBuilding: async ({ devTools, variant }, provide) => {
     const buildings: TestBuilding[] = [];
     await provide(async options => {
-      const building = await createTestBuilding(devTools, { language: variant.language, ...options });
+      const building = await createTestBuilding(devTools, {
+        language: variant.language,
+        ...options,
+      });
       buildings.push(building);
       return building;
     });
     const entryPoints = buildings.flatMap(building => building.entryPoints);
-    await Promise.all(entryPoints.map(({ id }) => devTools.doors.removeDoor(id)));
+    await Promise.all(
+      entryPoints.map(({ id }) => devTools.doors.removeDoor(id)),
+    );
   },
 
-  building: async ({ createBuilding }, provide) => provide(await createBuilding()),
+  building: async ({ createBuilding }, provide) =>
+    provide(await createBuilding()),
 
   createApiClient: ({ baseURL, devTools }, provide) =>
     provide(async ({ email }) => {
       const { accessToken } = await devTools.createSession({ email });
       const headers = { Authorization: `Bearer ${accessToken}` };
-      return createClient({ baseURL, headers, proxy: false, throwOnError: true });
+      return createClient({
+        baseURL,
+        headers,
+        proxy: false,
+        throwOnError: true,
+      });
     }),
 });

@@ -5,7 +5,12 @@ import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { concurrently } from 'concurrently';
 import getPort from 'get-port';
-import { getLocalUrl, HOST, PORT_NAMES, type Ports } from '../../dev/scripts/ports';
+import {
+  getLocalUrl,
+  HOST,
+  PORT_NAMES,
+  type Ports,
+} from '../../dev/scripts/ports';
 import {
   createServiceCommands,
   type Environment,
@@ -21,7 +26,10 @@ const ADDRESS_RATE_LIMITS = {
 };
 
 async function findFreePorts(): Promise<Ports> {
-  const entries = PORT_NAMES.map(async name => [name, await getPort({ host: HOST })]);
+  const entries = PORT_NAMES.map(async name => [
+    name,
+    await getPort({ host: HOST }),
+  ]);
   return Object.fromEntries(await Promise.all(entries));
 }
 
@@ -56,7 +64,9 @@ export async function startStack(logPath: string, settings?: Environment) {
     await waitForServices(services, ports);
   } catch (error) {
     await stopStack();
-    throw new Error(`The services did not start. See ${logPath}.`, { cause: error });
+    throw new Error(`The services did not start. See ${logPath}.`, {
+      cause: error,
+    });
   }
   return { origin: getLocalUrl(ports.PREVIEW_PORT), ports, stopStack };
 }

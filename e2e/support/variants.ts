@@ -11,8 +11,18 @@ export interface Variant {
 }
 
 export const VARIANTS = {
-  light: { name: 'light-en', language: 'en', colorScheme: 'light', screenSizes: SCREEN_SIZES },
-  dark: { name: 'dark-fr', language: 'fr', colorScheme: 'dark', screenSizes: SCREEN_SIZES },
+  light: {
+    name: 'light-en',
+    language: 'en',
+    colorScheme: 'light',
+    screenSizes: SCREEN_SIZES,
+  },
+  dark: {
+    name: 'dark-fr',
+    language: 'fr',
+    colorScheme: 'dark',
+    screenSizes: SCREEN_SIZES,
+  },
   // French has the longer texts, so it is the language of the narrowest screens.
   narrow: {
     name: 'narrow-fr',

@@ -1,5 +1,9 @@
 import type { Permissions } from '../../../src/domain/platform/permissions';
-import { changeSystemPermission, type DeviceSimulator, setPermission } from '../deviceSimulator';
+import {
+  changeSystemPermission,
+  type DeviceSimulator,
+  setPermission,
+} from '../deviceSimulator';
 
 export function createBrowserPermissions(
   simulator: DeviceSimulator,
@@ -15,6 +19,7 @@ export function createBrowserPermissions(
       return simulator.getState().permissions[name];
     },
 
-    openSettings: async name => changeSystemPermission(simulator, name, 'granted'),
+    openSettings: async name =>
+      changeSystemPermission(simulator, name, 'granted'),
   };
 }
