@@ -38,7 +38,7 @@
 .screen {
   position: relative;
   overflow: clip;
-  border-radius: var(--screen-radius);
+  clip-path: inset(0 round var(--screen-radius));
   background: var(--background);
 
   iframe {

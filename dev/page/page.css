@@ -144,6 +144,7 @@ main {
   display: grid;
   gap: 8px;
   margin-top: 56px;
+  text-wrap: balance;
   color: var(--text-secondary);
   text-align: center;
 

@@ -39,6 +39,7 @@ class HistoryWriter:
         alert = Alert.model_validate(self._get_event_values() | values | {"created_at": self.at})
         if has_snapshot:
             alert.snapshot_key = f"{self.building.id}/{alert.id}.jpg"
+            alert.is_snapshot_stored = True
             snapshots = self.transaction.context.gateways.snapshots
             await snapshots.write_file(alert.snapshot_key, SNAPSHOT_JPEG)
         self.transaction.session.add(alert)
