@@ -588,6 +588,8 @@ def upgrade() -> None:
         ),
         sa.Column("invited_name", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
         sa.Column("assigned_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("invitation_due_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("invitation_failure_count", sa.Integer(), nullable=False),
         sa.ForeignKeyConstraint(
             ["building_id"],
             ["buildings.id"],
@@ -607,6 +609,13 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_memberships_building_id"), "memberships", ["building_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_memberships_invitation_due_at"),
+        "memberships",
+        ["invitation_due_at"],
+        unique=False,
+        postgresql_where=sa.text("invitation_due_at IS NOT NULL"),
     )
     op.create_index(op.f("ix_memberships_unit_id"), "memberships", ["unit_id"], unique=False)
     op.create_table(
@@ -700,6 +709,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_calls_kiosk_id"), table_name="calls")
     op.drop_table("calls")
     op.drop_index(op.f("ix_memberships_unit_id"), table_name="memberships")
+    op.drop_index(
+        op.f("ix_memberships_invitation_due_at"),
+        table_name="memberships",
+        postgresql_where=sa.text("invitation_due_at IS NOT NULL"),
+    )
     op.drop_index(op.f("ix_memberships_building_id"), table_name="memberships")
     op.drop_table("memberships")
     op.drop_index(op.f("ix_kiosks_entry_point_id"), table_name="kiosks")

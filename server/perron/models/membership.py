@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import UniqueConstraint
+from sqlalchemy import Index, UniqueConstraint, text
 from sqlmodel import Field
 
 from perron.models.base import Record, create_enum_type
@@ -23,7 +23,10 @@ class Membership(Record, table=True):
     """One role of a user in a building. A manager who also lives there has two rows."""
 
     __tablename__ = "memberships"
-    __table_args__ = (UniqueConstraint("user_id", "building_id", "role"),)
+    __table_args__ = (
+        UniqueConstraint("user_id", "building_id", "role"),
+        Index(None, "invitation_due_at", postgresql_where=text("invitation_due_at IS NOT NULL")),
+    )
 
     user_id: UUID = Field(foreign_key="users.id", ondelete="CASCADE")
     building_id: UUID = Field(foreign_key="buildings.id", ondelete="CASCADE", index=True)
@@ -36,3 +39,7 @@ class Membership(Record, table=True):
     """The name that the manager entered. Other buildings never see it."""
     assigned_at: datetime
     """When the member was invited or last moved. The unit's earlier activity is not theirs."""
+    invitation_due_at: datetime | None = None
+    """When the invitation email is next attempted. Null once it is sent or abandoned."""
+    invitation_failure_count: int = 0
+    """Failed attempts since the invitation email was last requested. A delivery resets it."""

@@ -1,0 +1,5 @@
+from perron.core.errors import InvalidInputError
+
+
+class ExportTooLargeError(InvalidInputError):
+    code = "export_too_large"
