@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 from perron.devices.notifications import push_alert, push_incoming_call
 from perron.models.alert import Alert, AlertAudience, AlertSeverity, AlertType, AnomalyKind
 from perron.models.call import Call, CallState
@@ -45,6 +47,9 @@ async def push_ringing_call(context, resident):
         building_id=resident.unit.building_id,
         kiosk_id=None,
         unit_id=resident.unit.id,
+        entry_point_id=uuid4(),
+        kiosk_public_key="key",
+        kiosk_signature="signature",
         room_name="call",
         state=CallState.RINGING,
         started_at=context.clock.get_time(),
