@@ -23,6 +23,12 @@ export const TEXT_STYLES = {
   kioskBody: { fontSize: 26, lineHeight: 34, fontWeight: '400' },
   kioskBodyStrong: { fontSize: 26, lineHeight: 34, fontWeight: '500' },
   kioskCaption: { fontSize: 20, lineHeight: 27, fontWeight: '400' },
+  accessCode: {
+    fontSize: 52,
+    lineHeight: 64,
+    fontWeight: '700',
+    letterSpacing: 4,
+  },
   largeTitle: {
     fontSize: 30,
     lineHeight: 36,

@@ -1,13 +1,16 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useReducer } from 'react';
 
-/** Returns epoch milliseconds, refreshed every `intervalMs`. */
-export function useCurrentTime(intervalMs: number): number {
-  const [nowMs, setNowMs] = useState(Date.now);
+/** Returns the epoch milliseconds of `getNowMs`, and renders again every `intervalMs`. */
+export function useCurrentTime(
+  intervalMs: number,
+  getNowMs: () => number = Date.now,
+): number {
+  const [, incrementTickCount] = useReducer((count: number) => count + 1, 0);
 
   useEffect(() => {
-    const timer = setInterval(() => setNowMs(Date.now()), intervalMs);
+    const timer = setInterval(incrementTickCount, intervalMs);
     return () => clearInterval(timer);
   }, [intervalMs]);
 
-  return nowMs;
+  return getNowMs();
 }

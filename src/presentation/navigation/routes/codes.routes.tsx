@@ -1,3 +1,12 @@
-export type CodesParamList = {};
+import { CodeDetailScreen } from '../../screens/codes/CodeDetailScreen';
+import { RootStack } from '../rootStack';
 
-export const codesRoutes = null;
+export type CodesParamList = {
+  CodeDetail: { codeId: string };
+};
+
+export const codesRoutes = (
+  <RootStack.Group>
+    <RootStack.Screen name="CodeDetail" component={CodeDetailScreen} />
+  </RootStack.Group>
+);

@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState, QueryPlaceholder, Sheet } from '../../components';
+import { useEntryPoints } from '../../hooks/useEntryPoints';
+import { CodeForm } from './CodeForm';
+import { CreatedCode } from './CreatedCode';
+import { useCodeCreation } from './useCodeCreation';
+
+interface CreateCodeSheetProps {
+  isVisible: boolean;
+  onClose(): void;
+}
+
+export function CreateCodeSheet({ isVisible, onClose }: CreateCodeSheetProps) {
+  const { t } = useTranslation();
+  const entryPointsQuery = useEntryPoints();
+  const creation = useCodeCreation();
+  const [hasTypedLabel, setHasTypedLabel] = useState(false);
+  const entryPoints = entryPointsQuery.data?.filter(({ enabled }) => enabled);
+
+  function closeSheet() {
+    onClose();
+    setHasTypedLabel(false);
+    creation.reset();
+  }
+
+  function renderContent() {
+    if (creation.data) {
+      return <CreatedCode createdCode={creation.data} onDone={closeSheet} />;
+    }
+    if (!entryPoints) {
+      return <QueryPlaceholder query={entryPointsQuery} />;
+    }
+    if (entryPoints.length === 0) {
+      return (
+        <EmptyState
+          icon="door-front"
+          title={t('codes.noEntryPoints.title')}
+          message={t('codes.noEntryPoints.message')}
+        />
+      );
+    }
+    return (
+      <CodeForm
+        entryPoints={entryPoints}
+        isSubmitting={creation.isPending}
+        submitError={creation.error}
+        onLabelChange={label => setHasTypedLabel(label !== '')}
+        onSubmit={creation.mutate}
+      />
+    );
+  }
+
+  return (
+    <Sheet
+      isVisible={isVisible}
+      title={t(creation.data ? 'codes.created.title' : 'codes.form.title')}
+      hasUnsavedInput={hasTypedLabel}
+      // A stray tap must not close the only view of the digits.
+      isDismissible={!creation.isPending && !creation.data}
+      onClose={closeSheet}
+    >
+      {renderContent()}
+    </Sheet>
+  );
+}
