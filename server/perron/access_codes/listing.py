@@ -8,7 +8,7 @@ from uuid import UUID
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from perron.access_codes.queries import build_owner_condition, count_active_codes, get_owned_code
+from perron.access_codes.queries import build_owner_condition, get_owned_code
 from perron.access_codes.schemas import (
     MAX_ACTIVE_CODES,
     AccessCodeDetail,
@@ -47,7 +47,6 @@ async def list_codes(context: AppContext, member: Member, query: AccessCodeQuery
         return AccessCodePage(
             items=await load_details(session, [*active_codes, *past_codes], member, now),
             next_cursor=next_cursor,
-            active_count=await count_active_codes(session, member, now),
             active_limit=MAX_ACTIVE_CODES,
         )
 

@@ -81,7 +81,6 @@ class AccessCodeQuery(PageQuery):
 
 
 class AccessCodePage(Page[AccessCodeDetail]):
-    active_count: int
     active_limit: int
 
 

@@ -7,7 +7,7 @@ interface FilterPillsProps<Value> {
   label: string;
   options: readonly { value: Value; label: string }[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 /** A full-width row of single-choice pills that scrolls horizontally. */

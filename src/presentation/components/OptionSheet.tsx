@@ -18,7 +18,7 @@ interface OptionListProps<Value> {
   title: string;
   options: readonly Option<Value>[];
   value: Value | null;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 /** An outlined group of radio rows. */
