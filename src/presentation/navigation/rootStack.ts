@@ -3,6 +3,7 @@ import {
   createNativeStackNavigator,
   type NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { AlertFilter } from '../../domain/alerts';
 import type { AlertsParamList } from './routes/alerts.routes';
 import type { CodesParamList } from './routes/codes.routes';
 import type { KioskManagementParamList } from './routes/kioskManagement.routes';
@@ -12,7 +13,7 @@ import type { NotificationsParamList } from './routes/notifications.routes';
 export type TabParamList = {
   Home: undefined;
   Codes: undefined;
-  Alerts: undefined;
+  Alerts: { filter: AlertFilter } | undefined;
   Settings: undefined;
 };
 

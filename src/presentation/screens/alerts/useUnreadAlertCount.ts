@@ -1,3 +1,5 @@
+import { useAlertSummary } from './useAlertSummary';
+
 export function useUnreadAlertCount(): number {
-  return 0;
+  return useAlertSummary()?.unreadCount ?? 0;
 }
