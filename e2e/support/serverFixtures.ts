@@ -1,6 +1,7 @@
 import { test as baseTest } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import { createDevTools, type DevTools } from '../../dev/devTools';
+import type { Ports } from '../../dev/scripts/ports';
 import type { Environment } from '../../dev/scripts/services';
 import { type Client, createClient } from '../../src/data/generated/client';
 import { createI18n } from '../../src/presentation/i18n';
@@ -16,6 +17,8 @@ interface ServerFixtures {
   variant: Variant;
   /** Server environment variables. A test that sets them starts services of its own. */
   serverSettings: Environment | undefined;
+  /** The test's services. `environment` points another server process at their data. */
+  stack: { origin: string; ports: Ports; environment: Environment };
   /** The app's own translations, in the variant's language. */
   t: TFunction;
   devTools: DevTools;
@@ -32,16 +35,17 @@ export const serverTest = baseTest.extend<ServerFixtures>({
   variant: [VARIANTS.light, { option: true }],
   serverSettings: [undefined, { option: true }],
 
-  baseURL: async ({ serverSettings }, provide, testInfo) => {
+  stack: async ({ serverSettings }, provide, testInfo) => {
     if (!serverSettings) {
-      return provide(process.env.SHARED_STACK_ORIGIN);
+      return provide(JSON.parse(process.env.SHARED_STACK!));
     }
     const logPath = testInfo.outputPath('services.log');
-    const { origin, stopStack } = await startStack(logPath, serverSettings);
-    await provide(origin);
+    const { stopStack, ...stack } = await startStack(logPath, serverSettings);
+    await provide(stack);
     await stopStack();
   },
 
+  baseURL: ({ stack }, provide) => provide(stack.origin),
   t: ({ variant }, provide) => provide(createI18n(variant.language).t),
   devTools: ({ baseURL }, provide) => provide(createDevTools(baseURL!)),
   database: ({ devTools }, provide) => provide(devTools.database),

@@ -68,5 +68,10 @@ export async function startStack(logPath: string, settings?: Environment) {
       cause: error,
     });
   }
-  return { origin: getLocalUrl(ports.PREVIEW_PORT), ports, stopStack };
+  return {
+    origin: getLocalUrl(ports.PREVIEW_PORT),
+    ports,
+    environment,
+    stopStack,
+  };
 }

@@ -1,4 +1,4 @@
-import { fromByteArray } from 'base64-js';
+import { Buffer } from 'buffer';
 import {
   getAlert,
   getAlertSummary,
@@ -54,7 +54,7 @@ export function createAlertsService(client: HttpClient) {
         url: snapshotUrl,
         responseType: 'arraybuffer',
       });
-      return `data:image/jpeg;base64,${fromByteArray(new Uint8Array(data))}`;
+      return `data:image/jpeg;base64,${Buffer.from(data).toString('base64')}`;
     },
   };
 }

@@ -30,10 +30,7 @@ export function AlertFacts({ alert }: { alert: AlertRead }) {
     currentBuilding.isManager && currentBuilding.id === alert.buildingId;
 
   function openAccessLog() {
-    navigation.navigate('Manager', {
-      screen: 'AccessLog',
-      params: { around: alert.at, entryPointId: alert.entryPointId },
-    });
+    navigation.navigate('Manager');
   }
 
   return (
