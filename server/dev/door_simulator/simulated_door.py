@@ -1,7 +1,8 @@
 """One running controller with its mock wiring and its link."""
 
 import asyncio
-from contextlib import suppress
+from collections.abc import Callable
+from contextlib import ExitStack, suppress
 from pathlib import Path
 from uuid import uuid4
 
@@ -9,7 +10,7 @@ from pydantic import HttpUrl, SecretStr
 
 from dev.door_simulator.mock_wiring import KEYPAD, RELAY, SENSORS, MockWiring
 from dev.door_simulator.simulated_link import SimulatedLink
-from perron_controller.clock import HostClock
+from perron_controller.clock import HostClock, read_monotonic_ms
 from perron_controller.config import ControllerConfig, MonitorConfig
 from perron_controller.controller import Controller
 from perron_controller.door import create_door
@@ -17,7 +18,12 @@ from perron_controller.door import create_door
 
 class SimulatedDoor:
     def __init__(
-        self, server_url: str, credential: str, state_directory: Path, monitor: MonitorConfig
+        self,
+        server_url: str,
+        credential: str,
+        state_directory: Path,
+        monitor: MonitorConfig,
+        read_clock_ms: Callable[[], int] = read_monotonic_ms,
     ) -> None:
         self.wiring = MockWiring()
         self.link = SimulatedLink(server_url, credential)
@@ -30,25 +36,27 @@ class SimulatedDoor:
             keypad=KEYPAD,
             monitor=monitor,
         )
-        self._clock = HostClock(boot_id=str(uuid4()))
-        self._controller: Controller | None = None
-        self._task = asyncio.create_task(self._run_controller())
+        self._clock = HostClock(boot_id=str(uuid4()), read_ms=read_clock_ms)
+        self._resources = ExitStack()
+        self._start_controller()
 
     @property
     def is_online(self) -> bool:
-        return self._controller is not None and self._controller.is_online
+        return self._controller.is_online
 
     async def stop(self) -> None:
         self._task.cancel()
-        with suppress(asyncio.CancelledError):
+        with self._resources, suppress(asyncio.CancelledError):
             await self._task
 
     async def restart(self) -> None:
         """Start the program again on the same pins and database file."""
         await self.stop()
-        self._task = asyncio.create_task(self._run_controller())
+        self._start_controller()
 
-    async def _run_controller(self) -> None:
-        with create_door(self.config, self.wiring.pin_factory, self._clock) as door:
-            self._controller = Controller(door, self.link)
-            await self._controller.run()
+    def _start_controller(self) -> None:
+        door = self._resources.enter_context(
+            create_door(self.config, self.wiring.pin_factory, self._clock)
+        )
+        self._controller = Controller(door, self.link)
+        self._task = asyncio.create_task(self._controller.run())

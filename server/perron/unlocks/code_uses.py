@@ -2,17 +2,12 @@
 
 from uuid import UUID
 
-from sqlmodel import select
-
 from perron.alerts.service import raise_arrival_alert
 from perron.context import Transaction
 from perron.models.access_code import AccessCode
-from perron.models.access_code_entry_point import AccessCodeEntryPoint
 from perron.models.entry_point import EntryPoint
 from perron.models.unlock_event import UnlockEvent
-from perron.realtime.events import CodeUpdateEvent
-from perron.realtime.rooms import get_user_room
-from perron.unlocks.notices import notify_codes_changed
+from perron.unlocks.notices import emit_code_changes
 
 
 async def adjust_code_uses(transaction: Transaction, code_id: UUID, difference: int) -> None:
@@ -24,24 +19,12 @@ async def adjust_code_uses(transaction: Transaction, code_id: UUID, difference: 
         return
     # A late or offline opening can arrive after the last use was spent elsewhere.
     access_code.uses = max(0, min(access_code.uses + difference, access_code.max_uses))
-    await _announce_code_change(transaction, access_code)
+    await emit_code_changes(transaction, [access_code])
 
 
 async def announce_code_opening(transaction: Transaction, event: UnlockEvent) -> None:
     access_code = await transaction.session.get(AccessCode, event.code_id)
     entry_point = await transaction.session.get(EntryPoint, event.entry_point_id)
     if access_code and entry_point:
-        await _announce_code_change(transaction, access_code)
+        await emit_code_changes(transaction, [access_code])
         await raise_arrival_alert(transaction, entry_point, access_code, event.unit_id, at=event.at)
-
-
-async def _announce_code_change(transaction: Transaction, access_code: AccessCode) -> None:
-    transaction.emit(
-        CodeUpdateEvent(building_id=access_code.building_id), get_user_room(access_code.created_by)
-    )
-    entry_point_ids = await transaction.session.exec(
-        select(AccessCodeEntryPoint.entry_point_id).where(
-            AccessCodeEntryPoint.access_code_id == access_code.id
-        )
-    )
-    await notify_codes_changed(transaction, entry_point_ids.all())

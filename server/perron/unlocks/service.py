@@ -10,6 +10,7 @@ from uuid import UUID
 from perron.context import AppContext, Transaction
 from perron.core.clock import to_epoch_ms
 from perron.core.errors import ConflictError
+from perron.core.metrics import UNLOCKS
 from perron.models.unlock_event import UnlockEvent, UnlockMethod, UnlockReason
 from perron.realtime.rooms import get_controller_room
 from perron.unlocks.code_uses import adjust_code_uses
@@ -70,25 +71,33 @@ async def find_code_request(
 
 async def execute_request(context: AppContext, recorded: RecordedRequest) -> UnlockReply:
     """Send the command, if there is one, and wait for the outcome until the deadline."""
-    event = recorded.event
     open_duration_ms = round(context.settings.door_open_seconds * 1000)
-    reason = event.reason
-    if event.pending_until is not None:
-        with subscribe_to_outcome(context, event.id) as outcomes:
-            if recorded.controller_id is not None:
-                command = UnlockCommandEvent(
-                    command_id=event.id,
-                    deadline_ms=to_epoch_ms(event.pending_until),
-                    open_duration_ms=open_duration_ms,
-                    code_id=event.code_id,
-                )
-                await context.events.emit(command, [get_controller_room(recorded.controller_id)])
-            reason = await wait_for_outcome(context, outcomes, event.id, event.pending_until)
+    reason = await _send_and_wait(context, recorded, open_duration_ms)
+    result = get_result(reason)
+    if not recorded.is_repeat:
+        UNLOCKS.labels(recorded.event.method, result).inc()
     return UnlockReply(
-        result=get_result(reason),
-        reason=reason,
-        open_duration_ms=open_duration_ms if reason is None else 0,
+        result=result, reason=reason, open_duration_ms=open_duration_ms if reason is None else 0
     )
+
+
+async def _send_and_wait(
+    context: AppContext, recorded: RecordedRequest, open_duration_ms: int
+) -> UnlockReason | None:
+    event = recorded.event
+    if event.pending_until is None:
+        return event.reason
+
+    with subscribe_to_outcome(context, event.id) as outcomes:
+        if recorded.controller_id is not None:
+            command = UnlockCommandEvent(
+                command_id=event.id,
+                deadline_ms=to_epoch_ms(event.pending_until),
+                open_duration_ms=open_duration_ms,
+                code_id=event.code_id,
+            )
+            await context.events.emit(command, [get_controller_room(recorded.controller_id)])
+        return await wait_for_outcome(context, outcomes, event.id, event.pending_until)
 
 
 def _find_refusal_reason(context: AppContext, request: UnlockRequest) -> UnlockReason | None:

@@ -1,0 +1,87 @@
+import pytest
+
+from perron.models.alert import Alert
+from perron.models.unlock_event import UnlockEvent
+from tests.support.unlocks import list_outcomes
+from tests.support.waiting import wait_until
+
+
+@pytest.fixture
+async def code(door, codes):
+    """A one-use code that the controller has cached."""
+    issued_code = await codes.create_code(maxUses=1)
+    await wait_until(door.list_remaining_uses)
+    return issued_code
+
+
+async def test_online_keypad_asks_the_server(door, code, factory):
+    await door.wiring.type_code(code.digits)
+
+    [event] = await wait_until(
+        lambda: factory.list_rows(UnlockEvent, UnlockEvent.result == "success")
+    )
+    assert (event.method, event.was_offline, door.wiring.pulse_count) == ("code", False, 1)
+
+
+async def test_one_use_code_works_once_offline_across_a_restart(door, code, factory):
+    await door.drop_connection()
+
+    await door.wiring.type_code(code.digits)
+    await door.restart()
+    await door.wiring.type_code(code.digits)
+
+    await door.restore_connection()
+    assert door.wiring.pulse_count == 1
+    assert await list_outcomes(factory) == [("success", None), ("denied", "code_used")]
+
+
+async def test_code_spent_offline_is_used_after_reconnection(door, code, codes):
+    await door.drop_connection()
+    await door.wiring.type_code(code.digits)
+
+    await door.restore_connection()
+
+    assert (await codes.get_code(code))["status"] == "used"
+
+
+async def test_offline_opening_raises_an_arrival_at_its_original_time(
+    door, code, factory, clock, resident
+):
+    await door.drop_connection()
+    await door.wiring.type_code(code.digits)
+    clock.advance(hours=1)
+
+    await door.restore_connection()
+
+    [alert] = await factory.list_rows(Alert)
+    assert (alert.type, alert.audience_id) == ("arrival", resident.unit.id)
+    assert alert.at < clock.get_time_after(-3000)
+
+
+@pytest.mark.settings(keypad_short_lock_failures=1)
+async def test_reconnection_does_not_lift_an_offline_lockout(door, code, factory):
+    await door.drop_connection()
+    await door.wiring.type_code(f"{(int(code.digits) + 1) % 1_000_000:06d}")
+    await door.restore_connection()
+
+    await door.wiring.type_code(code.digits)
+
+    await wait_until(lambda: factory.list_rows(UnlockEvent, UnlockEvent.reason == "keypad_locked"))
+    assert door.wiring.pulse_count == 0
+
+
+async def test_no_code_works_offline_once_the_setting_is_off(
+    door, code, factory, client, building, manager
+):
+    response = await client.patch(
+        f"/buildings/{building.id}", headers=manager.headers, json={"offlineCodesEnabled": False}
+    )
+    response.raise_for_status()
+    await wait_until(lambda: door.read_cache() is None)
+    await door.drop_connection()
+
+    await door.wiring.type_code(code.digits)
+
+    await door.restore_connection()
+    assert door.wiring.pulse_count == 0
+    assert await list_outcomes(factory) == [("failed", "controller_offline")]
