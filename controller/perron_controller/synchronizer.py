@@ -16,6 +16,7 @@ logger = logging.getLogger(__name__)
 PASS_INTERVAL_SECONDS = 60
 # Keeps the replay of a long backlog under the server's event rate limit.
 REPLAY_GAP_SECONDS = 0.02
+RETRY_DELAY_SECONDS = 1
 INVALID_PAYLOAD_CODE = "invalid_input"
 
 
@@ -45,6 +46,8 @@ class Synchronizer:
             logger.error("Journal entry %s was not stored: %s", entry.payload, error)
             # Only an invalid payload is certain to be refused again.
             if error.code != INVALID_PAYLOAD_CODE:
+                await asyncio.sleep(RETRY_DELAY_SECONDS)
+                self.request_pass()
                 return
         self._door.journal.remove_entry(entry)
 

@@ -1,3 +1,5 @@
+import asyncio
+
 import pytest
 
 from perron_controller.connection import RequestRefusedError
@@ -5,12 +7,17 @@ from perron_controller.synchronizer import INVALID_PAYLOAD_CODE, Synchronizer
 
 
 class FakeConnection:
+    """Refuses the first request with `error_code`, and accepts the rest."""
+
     def __init__(self, error_code):
         self.error_code = error_code
+        self.accepted_events = asyncio.Queue()
 
     async def send_request(self, event_name, payload):
-        if self.error_code:
-            raise RequestRefusedError(event_name, self.error_code)
+        error_code, self.error_code = self.error_code, None
+        if error_code:
+            raise RequestRefusedError(event_name, error_code)
+        self.accepted_events.put_nowait(event_name)
 
 
 def list_anomaly_times(harness):
@@ -58,3 +65,15 @@ async def test_entry_is_kept_only_while_a_retry_can_succeed(harness, error_code,
     await Synchronizer(harness.door, FakeConnection(error_code)).deliver_entry(entry)
 
     assert len(harness.door.journal.list_entries()) == expected_count
+
+
+async def test_refused_entry_is_retried_before_the_next_periodic_pass(create_harness):
+    harness = create_harness(keypad=None)
+    harness.deliver_command()
+    connection = FakeConnection("service_unavailable")
+
+    task = asyncio.create_task(Synchronizer(harness.door, connection).run())
+    event_name = await asyncio.wait_for(connection.accepted_events.get(), timeout=30)
+    task.cancel()
+
+    assert event_name == "controller:acknowledge"
