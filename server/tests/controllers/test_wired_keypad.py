@@ -73,10 +73,8 @@ async def test_reconnection_does_not_lift_an_offline_lockout(door, code, factory
 async def test_no_code_works_offline_once_the_setting_is_off(
     door, code, factory, client, building, manager
 ):
-    response = await client.patch(
-        f"/buildings/{building.id}", headers=manager.headers, json={"offlineCodesEnabled": False}
-    )
-    response.raise_for_status()
+    settings = {"language": "en", "privacyContact": None, "offlineCodesEnabled": False}
+    await client.put(f"/buildings/{building.id}/settings", headers=manager.headers, json=settings)
     await wait_until(lambda: door.read_cache() is None)
     await door.drop_connection()
 
