@@ -67,7 +67,6 @@ class PinVerifier(WireModel):
 class KioskConfiguration(WireModel):
     name: str
     building_name: str
-    entry_point_name: str
     language: Language
     utc_offset_minutes: int
     privacy_contact: str | None

@@ -27,7 +27,6 @@ async def load_configuration(context: AppContext, caller: KioskCaller) -> KioskC
     return KioskConfiguration(
         name=caller.kiosk.name,
         building_name=building.name,
-        entry_point_name=caller.entry_point.name,
         language=building.language,
         utc_offset_minutes=get_utc_offset_minutes(now, building.timezone),
         privacy_contact=building.privacy_contact,

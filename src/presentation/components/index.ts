@@ -4,7 +4,7 @@ export * from './Banner';
 export * from './Button';
 export * from './Card';
 export * from './Confirmation';
-export { CountdownRing } from './CountdownRing';
+export * from './CountdownRing';
 export * from './DigitCodeField';
 export * from './EmptyState';
 export * from './ErrorState';

@@ -1,0 +1,92 @@
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { getInitials, type DirectoryRow } from '../../../domain/kioskDirectory';
+import { AppText, Icon, Touchable } from '../../components';
+import {
+  ICON_SIZE,
+  RADIUS,
+  SPACING,
+  TOUCH_TARGET,
+  type ThemeColors,
+} from '../../constants';
+import { useThemedStyles } from '../../hooks/useThemedStyles';
+
+export function getRowTitle(
+  t: TFunction,
+  { kind, entry }: DirectoryRow,
+): string {
+  return kind === 'name'
+    ? entry.directoryName
+    : t('kiosk.directory.unit', { label: entry.label });
+}
+
+interface DirectoryListItemProps {
+  row: DirectoryRow;
+  onPress(): void;
+}
+
+/** The whole row is the button; its Call pill is only a picture of one. */
+export function DirectoryListItem({ row, onPress }: DirectoryListItemProps) {
+  const { t } = useTranslation();
+  const styles = useThemedStyles(createStyles);
+  const title = getRowTitle(t, row);
+
+  return (
+    <Touchable
+      aria-label={t('kiosk.directory.callName', { name: title })}
+      onPress={onPress}
+      style={styles.row}
+    >
+      <View style={styles.avatar}>
+        {row.kind === 'name' ? (
+          <AppText variant="subtitle" color="primary" allowFontScaling={false}>
+            {getInitials(title)}
+          </AppText>
+        ) : (
+          <Icon name="door-front" size={ICON_SIZE.lg} color="primary" />
+        )}
+      </View>
+      <AppText variant="kioskBodyStrong" style={styles.title}>
+        {title}
+      </AppText>
+      <View style={styles.callPill}>
+        <Icon name="videocam" color="brandDark" />
+        <AppText variant="subtitle" color="brandDark">
+          {t('kiosk.directory.call')}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
+const createStyles = (colors: ThemeColors) =>
+  StyleSheet.create({
+    row: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: SPACING.lg,
+      marginBottom: SPACING.md,
+      padding: SPACING.lg,
+      borderRadius: RADIUS.sheet,
+      backgroundColor: colors.surface,
+    },
+    avatar: {
+      width: TOUCH_TARGET.kiosk,
+      height: TOUCH_TARGET.kiosk,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: RADIUS.full,
+      backgroundColor: colors.primarySurface,
+    },
+    title: { flex: 1, marginLeft: SPACING.xs },
+    callPill: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: SPACING.sm,
+      minHeight: TOUCH_TARGET.kiosk,
+      paddingHorizontal: SPACING.xxl,
+      borderRadius: RADIUS.card,
+      backgroundColor: colors.white,
+    },
+  });

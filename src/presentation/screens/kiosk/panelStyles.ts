@@ -1,0 +1,13 @@
+import { StyleSheet } from 'react-native';
+import { FIXED_COLORS, RADIUS, SPACING } from '../../constants';
+
+/** The translucent card that kiosk screens draw over their backdrop. */
+export const panelStyles = StyleSheet.create({
+  panel: {
+    padding: SPACING.xl,
+    borderWidth: 1,
+    borderColor: FIXED_COLORS.overlaySubtle,
+    borderRadius: RADIUS.sheet,
+    backgroundColor: FIXED_COLORS.overlaySubtle,
+  },
+});
