@@ -2,10 +2,9 @@ import asyncio
 import inspect
 
 WAIT_TIMEOUT_SECONDS = 20
-POLL_INTERVAL_SECONDS = 0.01
 
 
-async def wait_until(get_value, timeout_seconds=WAIT_TIMEOUT_SECONDS):
+async def wait_until(get_value, timeout_seconds=WAIT_TIMEOUT_SECONDS, poll_interval_seconds=0.01):
     """Poll the sync or async `get_value` and return its first truthy result."""
     async with asyncio.timeout(timeout_seconds):
         while True:
@@ -14,4 +13,4 @@ async def wait_until(get_value, timeout_seconds=WAIT_TIMEOUT_SECONDS):
                 value = await value
             if value:
                 return value
-            await asyncio.sleep(POLL_INTERVAL_SECONDS)
+            await asyncio.sleep(poll_interval_seconds)
