@@ -16,6 +16,8 @@ from tests.support.factory import Factory
 from tests.support.fakes import FakeEmailSender, FakeJobQueue
 from tests.support.socket_client import RecordingSocket
 
+pytest_plugins = ["tests.support.console"]
+
 
 @pytest.fixture(scope="session")
 def migrated_database_url():
