@@ -51,7 +51,8 @@ export function PagedList<Item extends { id: string }>({
   }
 
   function loadNextPage() {
-    if (query.hasNextPage && !query.isFetchingNextPage) {
+    // Fetching a page during a refetch would cancel the refetch and keep stale rows.
+    if (query.hasNextPage && query.fetchStatus === 'idle') {
       void query.fetchNextPage?.();
     }
   }
