@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 import {
   expect,
   POPULATED_BUILDING,
@@ -12,6 +12,7 @@ import {
   swipeRowLeft,
 } from '../support/codes';
 
+const LIST_URL_PATTERN = '**/access-codes*';
 const LONGEST_LABEL = 'Marie-Ève Tremblay-Beauchamp et sa tante';
 
 const test = baseTest.extend<{
@@ -42,6 +43,7 @@ test('code list', async ({ captureScreen, createBuilding, openCodes, t }) => {
   await captureScreen(phone, 'codes-revoked');
 
   await setDeviceState(phone, { isOnline: false });
+  await expect(phone.getByText(t('common.offline.title')).last()).toBeVisible();
   await expect(phone.getByRole('status')).toBeHidden();
   await captureScreen(phone, 'codes-offline');
 });
@@ -71,6 +73,13 @@ test('code creation', async ({
   await expect(label).toBeInViewport();
   await captureScreen(phone, 'codes-create');
 
+  await phone
+    .getByRole('dialog')
+    .getByRole('button', { name: t('codes.bounds.end') })
+    .click();
+  await captureScreen(phone, 'codes-create-picker');
+
+  await clickButton(phone, t('common.cancel'));
   await label.fill('Piano delivery');
   await clickButton(phone, t('common.close'));
   await captureScreen(phone, 'codes-create-discard');
@@ -128,12 +137,14 @@ test('code list that fails to load', async ({
   t,
 }) => {
   const phone = await openPhone(building.resident);
-  await phone.route('**/access-codes*', route =>
-    route.fulfill({ status: 500 }),
-  );
+  const heldRoutes: Route[] = [];
+  await phone.route(LIST_URL_PATTERN, route => heldRoutes.push(route));
   await phone.getByRole('tab', { name: t('codes.title') }).click();
   await captureScreen(phone, 'codes-loading');
 
+  const failRequest = (route: Route) => route.fulfill({ status: 500 });
+  await phone.route(LIST_URL_PATTERN, failRequest);
+  await Promise.all(heldRoutes.map(failRequest));
   await expect(phone.getByText(t('common.loadError.title'))).toBeVisible();
   await captureScreen(phone, 'codes-error');
 });

@@ -12,7 +12,6 @@ from perron.access_codes.errors import (
 )
 from perron.access_codes.hashing import hash_access_code, hash_offline_code
 from perron.access_codes.listing import load_details
-from perron.access_codes.notices import emit_code_changes
 from perron.access_codes.queries import (
     build_owner_condition,
     count_active_codes,
@@ -28,6 +27,7 @@ from perron.models.access_code import AccessCode
 from perron.models.access_code_entry_point import AccessCodeEntryPoint
 from perron.models.entry_point import EntryPoint
 from perron.models.membership import Membership, MembershipStatus
+from perron.unlocks.notices import emit_code_changes
 
 MAX_GENERATION_ATTEMPTS = 50
 

@@ -6,7 +6,6 @@ from sqlalchemy import ColumnElement
 from sqlmodel import col, delete, select, update
 
 from perron.access_codes.listing import load_details
-from perron.access_codes.notices import emit_code_changes
 from perron.access_codes.queries import build_owner_condition, get_owned_code, lock_building_codes
 from perron.access_codes.schemas import AccessCodeDetail
 from perron.auth.callers import Member
@@ -17,6 +16,7 @@ from perron.models.entry_point import EntryPoint
 from perron.models.keypad_state import KeypadState
 from perron.realtime.events import CodeUpdateEvent
 from perron.realtime.rooms import get_members_room
+from perron.unlocks.notices import emit_code_changes
 
 
 async def revoke_code(context: AppContext, member: Member, code_id: UUID) -> AccessCodeDetail:

@@ -62,5 +62,5 @@ const createStyles = (colors: ThemeColors) =>
     icon: { marginBottom: SPACING.md },
     primaryIcon: { backgroundColor: colors.primarySurfaceStrong },
     message: { maxWidth: 290 },
-    action: { marginTop: SPACING.lg, gap: SPACING.sm },
+    action: { minWidth: 168, marginTop: SPACING.lg, gap: SPACING.sm },
   });

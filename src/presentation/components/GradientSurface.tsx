@@ -68,5 +68,5 @@ export function GradientSurface({
 
 const styles = StyleSheet.create({
   surface: { overflow: 'hidden' },
-  background: { pointerEvents: 'none' },
+  background: { zIndex: -1, pointerEvents: 'none' },
 });

@@ -36,6 +36,8 @@ interface ListRowProps extends AccessibilityProps {
   hasChevron?: boolean;
   /** Needed in a FlashList; omit it inside a ListGroup. */
   position?: RowPosition;
+  /** Pass false when a parent clips the row's corners. */
+  hasCorners?: boolean;
   onPress?(): void;
   onLongPress?(): void;
 }
@@ -53,6 +55,7 @@ export function ListRow({
   control,
   hasChevron = false,
   position = 'middle',
+  hasCorners = true,
   onPress,
   onLongPress,
   ...accessibilityProps
@@ -100,7 +103,7 @@ export function ListRow({
     <View
       style={[
         styles.row,
-        ROW_CORNER_STYLES[position],
+        hasCorners && ROW_CORNER_STYLES[position],
         hasShadow && styles.shadow,
       ]}
     >

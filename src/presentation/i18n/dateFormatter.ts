@@ -45,7 +45,13 @@ function getNowAtOffsetOf(timestamp: string): WallClock {
  */
 export function createDateFormatter(t: TFunction) {
   function applyFormat(name: FormatName, value: string): string {
-    return getIntlFormat(t('common.locale'), name).format(toUtcDate(value));
+    const text = getIntlFormat(t('common.locale'), name).format(
+      toUtcDate(value),
+    );
+    // No-break spaces keep `p.m.` from wrapping onto a line of its own.
+    return name === 'time' || name === 'hour'
+      ? text.replace(/\s/g, '\u00A0')
+      : text;
   }
 
   /** `8:00 p.m.` */

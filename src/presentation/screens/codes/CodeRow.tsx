@@ -68,7 +68,7 @@ export function CodeRow({ accessCode, position, time }: CodeRowProps) {
         aria-hidden={!isActionShown}
         disabled={!isActionShown}
         onPress={revokeCode}
-        style={styles.revokeAction}
+        style={[styles.revokeAction, !isSwiped && styles.hiddenAction]}
       >
         <Icon name="block" size={ICON_SIZE.sm} color="white" />
         <AppText variant="captionStrong" color="white">
@@ -92,6 +92,7 @@ export function CodeRow({ accessCode, position, time }: CodeRowProps) {
         />
       }
       position={position}
+      hasCorners={!isActive}
       onPress={openDetail}
       accessibilityActions={
         canRevoke ? [{ name: 'revoke', label: t('codes.revoke.action') }] : []
@@ -128,4 +129,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     backgroundColor: FIXED_COLORS.danger,
   },
+  // Behind a closed row, the red would show along the rounded corners.
+  hiddenAction: { opacity: 0 },
 });

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, QueryPlaceholder, Sheet } from '../../components';
-import { useEntryPoints } from '../../hooks/useEntryPoints';
+import { useEnabledEntryPoints } from '../../hooks/useEntryPoints';
 import { CodeForm } from './CodeForm';
 import { CreatedCode } from './CreatedCode';
 import { useCodeCreation } from './useCodeCreation';
@@ -13,10 +13,10 @@ interface CreateCodeSheetProps {
 
 export function CreateCodeSheet({ isVisible, onClose }: CreateCodeSheetProps) {
   const { t } = useTranslation();
-  const entryPointsQuery = useEntryPoints();
+  const entryPointsQuery = useEnabledEntryPoints();
   const creation = useCodeCreation();
   const [hasTypedLabel, setHasTypedLabel] = useState(false);
-  const entryPoints = entryPointsQuery.data?.filter(({ enabled }) => enabled);
+  const entryPoints = entryPointsQuery.data;
 
   function closeSheet() {
     onClose();

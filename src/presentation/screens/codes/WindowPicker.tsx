@@ -38,7 +38,7 @@ export function WindowPicker({
   const { t } = useTranslation();
   const { isDark } = useTheme();
   const styles = useThemedStyles(createStyles);
-  const { formatDayAndTime } = useDateFormatter();
+  const { formatDay, formatShortTime } = useDateFormatter();
   const { DateTimePicker } = usePlatform();
   // Holds the time at opening, or each new minute would reset the wheels of the open picker.
   const [edit, setEdit] = useState<{
@@ -47,6 +47,15 @@ export function WindowPicker({
   } | null>(null);
   const bounds = getWindowBounds(value, now);
   const selectedPreset = findWindowPreset(value, now);
+
+  function describeBound(time: WallClock) {
+    return time === now
+      ? t('codes.form.now')
+      : t('common.time.dayAndTime', {
+          day: formatDay(time, now),
+          time: formatShortTime(time),
+        });
+  }
 
   function confirmBound(pickedValue: WallClock) {
     setEdit(null);
@@ -85,9 +94,7 @@ export function WindowPicker({
               {t(`codes.bounds.${bound}`)}
             </AppText>
             <AppText variant="bodyStrong">
-              {bounds[bound] === now
-                ? t('codes.form.now')
-                : formatDayAndTime(bounds[bound], now)}
+              {describeBound(bounds[bound])}
             </AppText>
           </Touchable>
         ))}
@@ -110,9 +117,15 @@ export function WindowPicker({
 
 const createStyles = (colors: ThemeColors) =>
   StyleSheet.create({
-    bounds: { flexDirection: 'row', gap: SPACING.sm, marginTop: SPACING.xs },
+    bounds: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      gap: SPACING.sm,
+      marginTop: SPACING.xs,
+    },
     bound: {
-      flex: 1,
+      flexGrow: 1,
+      minWidth: '45%',
       paddingHorizontal: 14,
       paddingVertical: 10,
       borderWidth: 1,
