@@ -3,6 +3,7 @@ import { createApp } from '../../App';
 import { createTokenStorage } from '../../src/data/tokenStorage';
 import type { Profile } from '../../src/domain/api';
 import { buildProfile, TOKENS } from '../factories/account';
+import { buildEntryPoint } from '../factories/home';
 import { createFakePlatform, type FakePlatform } from '../fakes/platform';
 import { type FakeServer, startFakeServer } from '../fakes/server';
 import { registerCleanup } from './cleanup';
@@ -42,6 +43,8 @@ export async function startApp({
   const server = await startFakeServer();
   const platform = createFakePlatform(server.url);
   server.stub('GET /me', me);
+  server.stub('GET /buildings/:id/entry-points', [buildEntryPoint()]);
+  server.stub('GET /buildings/:id/feed', []);
   if (isSignedIn) {
     await createTokenStorage(platform.secureStorage).writeTokens(TOKENS);
   }

@@ -18,6 +18,7 @@ export interface Gradient {
 export type GradientName =
   | 'featured'
   | 'success'
+  | 'failure'
   | 'kiosk'
   | 'kioskDoorOpen'
   | 'callTop'
@@ -40,6 +41,11 @@ export const GRADIENTS: Record<GradientName, Gradient> = {
     geometry: DIAGONAL,
     start: { color: FIXED_COLORS.doorOpen },
     end: { color: '#065F46' },
+  },
+  failure: {
+    geometry: DIAGONAL,
+    start: { color: '#B91C1C' },
+    end: { color: '#7F1D1D' },
   },
   kiosk: {
     geometry: { type: 'radial', centerX: '0%', centerY: '0%', radius: '62%' },

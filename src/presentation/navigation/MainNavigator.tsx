@@ -9,6 +9,7 @@ import { useContainer } from '../hooks/useContainer';
 import { useCurrentBuilding } from '../hooks/useCurrentBuilding';
 import { useTheme } from '../providers/ThemeProvider';
 import { AlertBanner } from '../screens/alerts/AlertBanner';
+import { DevicesScreen } from '../screens/settings/DevicesScreen';
 import { RootStack } from './rootStack';
 import { alertsRoutes } from './routes/alerts.routes';
 import { codesRoutes } from './routes/codes.routes';
@@ -40,6 +41,7 @@ export function MainNavigator() {
       <BottomSheetModalProvider>
         <RootStack.Navigator screenOptions={{ headerShown: false }}>
           <RootStack.Screen name="Tabs" component={TabNavigator} />
+          <RootStack.Screen name="Devices" component={DevicesScreen} />
           {alertsRoutes}
           {codesRoutes}
           {notificationsRoutes}

@@ -19,6 +19,7 @@ export type TabParamList = {
 
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Devices: undefined;
 } & AlertsParamList &
   CodesParamList &
   KioskManagementParamList &

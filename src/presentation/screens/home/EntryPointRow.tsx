@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+import type { EntryPointSummary } from '../../../domain/api';
+import { Button, ListRow, StatusChip } from '../../components';
+import { ENTRY_POINT_ICONS } from '../../constants';
+import { useEntryPointStatus } from './useEntryPointStatus';
+
+interface EntryPointRowProps {
+  entryPoint: EntryPointSummary;
+  onUnlockPress(): void;
+}
+
+export function EntryPointRow({
+  entryPoint,
+  onUnlockPress,
+}: EntryPointRowProps) {
+  const { t } = useTranslation();
+  const { unlock, connectivity, statusText, buttonProps } =
+    useEntryPointStatus(entryPoint);
+  const rowProps = {
+    title: entryPoint.name,
+    subtitle: statusText,
+    icon: ENTRY_POINT_ICONS[entryPoint.kind],
+  };
+  const button = (
+    <Button
+      {...buttonProps}
+      variant="tonal"
+      size="compact"
+      onPress={onUnlockPress}
+      onLongPress={onUnlockPress}
+    />
+  );
+
+  if (unlock.status === 'open') {
+    return (
+      <ListRow
+        {...rowProps}
+        iconTone="success"
+        trailing={<StatusChip label={t('home.unlock.open')} tone="success" />}
+      />
+    );
+  }
+  if (unlock.status === 'failed') {
+    return (
+      <ListRow
+        {...rowProps}
+        icon="error-outline"
+        iconTone="error"
+        subtitleColor="error"
+        control={button}
+      />
+    );
+  }
+  const dotColor = connectivity === 'online' ? 'online' : 'offline';
+  return (
+    <ListRow
+      {...rowProps}
+      dotColor={connectivity === 'unknown' ? undefined : dotColor}
+      control={button}
+    />
+  );
+}
