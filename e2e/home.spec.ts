@@ -29,7 +29,7 @@ test('acceptance 3: a confirmed unlock opens the door and is logged', async ({
 
   await expect(phone.getByText('Door open')).toBeVisible();
   expect(await doors.getDoor(building.entryPoint.id)).toMatchObject({
-    unlockCount: 1,
+    pulseCount: 1,
   });
   expect(
     await database.listRows('unlock_events', { building_id: building.id }),
@@ -58,7 +58,7 @@ test('acceptance 4: an unlock with no acknowledgement fails and is logged', asyn
   await unlockEntryPoint(phone, t);
 
   await expect(phone.getByText('Unlocking…')).toBeVisible();
-  await expect(phone.getByText("Door didn't respond").first()).toBeVisible({
+  await expect(phone.getByText("Door didn't respond")).toBeVisible({
     timeout: 20_000,
   });
   expect(

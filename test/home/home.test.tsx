@@ -5,6 +5,7 @@ import {
   buildManagerProfile,
   buildProfile,
 } from '../factories/account';
+import { buildAlert } from '../factories/alerts';
 import {
   buildEntryPoint,
   buildFeedUnlock,
@@ -132,11 +133,21 @@ describe('the feed', () => {
       { isOwn: false, actorName: 'Daniel Chen' },
       'Daniel Chen unlocked Front lobby',
     ],
-    [{ result: 'failed' }, "Front lobby didn't open"],
+    [{ result: 'failed' }, 'Unlock failed'],
   ] as const)('words an unlock with %j', async (overrides, expectedTitle) => {
     await renderHome({ feed: [buildFeedUnlock(overrides)] });
 
     expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+  });
+
+  test('lists a missed call', async () => {
+    const alert = buildAlert({ callId: 'call-1', callState: 'missed' });
+
+    await renderHome({ feed: [{ ...alert, kind: 'alert' }] });
+
+    expect(
+      await screen.findByRole('button', { name: /Missed call/ }),
+    ).toBeOnTheScreen();
   });
 
   test('shows a new event without a refresh', async () => {

@@ -6,6 +6,7 @@ import {
   ENTRY_POINT_ID,
 } from '../factories/home';
 import { goOffline, goOnline } from '../support/connection';
+import { pressButton, pressDialogButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 
 const withholdReply = () => new Promise(() => {});
@@ -19,13 +20,11 @@ function renderHome(entryPoints = [buildEntryPoint()]) {
   });
 }
 
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
+const confirmUnlock = () => pressDialogButton(/^Unlock .+\?$/, 'Unlock');
 
 async function unlockAndConfirm(entryPointName = 'Front lobby') {
   await pressButton(`Unlock ${entryPointName}`);
-  await pressButton('Unlock');
+  await confirmUnlock();
 }
 
 describe('the confirmation', () => {
@@ -133,7 +132,7 @@ describe('a failed unlock', () => {
     await pressButton('Try again: Front lobby');
     server.stubEvent('unlock', buildUnlockReply());
 
-    await pressButton('Unlock');
+    await confirmUnlock();
 
     await screen.findByText('Door open');
     const [first, second] = server.getEvents('unlock');
@@ -164,7 +163,7 @@ describe('an unlock request', () => {
     await pressButton('Unlock Front lobby');
     goOffline(app);
 
-    await pressButton('Unlock');
+    await confirmUnlock();
     await screen.findByText('No connection. The door stayed locked.');
     await goOnline(app);
 

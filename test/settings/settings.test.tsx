@@ -13,6 +13,7 @@ import {
 } from '../factories/account';
 import { ENTRY_POINT_ID } from '../factories/home';
 import { goOffline, waitUntilCached } from '../support/connection';
+import { pressButton, pressDialogButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 
 const currentDevice = buildSignedInDevice();
@@ -31,10 +32,6 @@ async function renderSettings() {
   return app;
 }
 
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function saveName(displayName: string) {
   await pressButton(/Maya Chen/);
   fireEvent.changeText(screen.getByLabelText('Your name'), displayName);
@@ -43,7 +40,7 @@ async function saveName(displayName: string) {
 
 async function signOut() {
   await pressButton('Sign out');
-  fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
+  await pressDialogButton('Sign out?', 'Sign out');
   await screen.findByText('Welcome home');
 }
 

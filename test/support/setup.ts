@@ -14,6 +14,11 @@ jest.mock(
 setUpTests();
 configure({ asyncUtilTimeout: 10_000 });
 
+// Responses and socket events arrive over real connections, so they cannot be wrapped in act().
+beforeEach(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
+
 afterEach(async () => {
   jest.useRealTimers();
   await runCleanups();

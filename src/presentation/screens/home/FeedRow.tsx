@@ -4,57 +4,41 @@ import { ListRow, type RowPosition } from '../../components';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { AlertRow } from '../alerts/AlertRow';
 
-interface FeedRowProps<Item> {
-  item: Item;
+interface FeedRowProps {
+  item: FeedAlert | FeedUnlock;
   position: RowPosition;
 }
 
-export function FeedRow({
-  item,
-  position,
-}: FeedRowProps<FeedAlert | FeedUnlock>) {
-  return item.kind === 'alert' ? (
-    <AlertRow alert={item} position={position} />
-  ) : (
-    <UnlockRow item={item} position={position} />
-  );
-}
-
-function UnlockRow({ item, position }: FeedRowProps<FeedUnlock>) {
+export function FeedRow({ item, position }: FeedRowProps) {
   const { t } = useTranslation();
-  const { formatTimeOrDay } = useDateFormatter();
-  const rowProps = { position, value: formatTimeOrDay(item.at) };
-  const names = {
-    name: item.entryPointName,
-    actor: item.actorName ?? t('home.feed.unnamedActor'),
-  };
+  const time = useDateFormatter().formatTimeOrDay(item.at);
 
-  if (item.result !== 'success') {
-    return (
-      <ListRow
-        {...rowProps}
-        icon="lock"
-        iconTone="neutral"
-        title={t('home.feed.notOpened', names)}
-        subtitle={t(
-          item.result === 'denied'
-            ? 'home.unlock.failure.denied'
-            : 'home.unlock.failure.noResponse',
-        )}
-      />
-    );
+  if (item.kind === 'alert') {
+    return <AlertRow alert={item} time={time} position={position} />;
   }
-  return (
+  const name = item.entryPointName;
+  const actor = item.actorName ?? t('home.feed.unnamedActor');
+  return item.result === 'success' ? (
     <ListRow
-      {...rowProps}
       icon="lock-open"
-      title={t(
-        item.isOwn ? 'home.feed.ownUnlock' : 'home.feed.otherUnlock',
-        names,
-      )}
+      title={t(item.isOwn ? 'home.feed.ownUnlock' : 'home.feed.otherUnlock', {
+        actor,
+        name,
+      })}
       subtitle={t(
         item.method === 'call' ? 'home.feed.duringCall' : 'home.feed.fromApp',
       )}
+      value={time}
+      position={position}
+    />
+  ) : (
+    <ListRow
+      icon="lock"
+      iconTone="neutral"
+      title={t(`home.feed.${item.result}`)}
+      subtitle={name}
+      value={time}
+      position={position}
     />
   );
 }
