@@ -24,6 +24,8 @@ export function createBrowserPlatform(
 ): Platform {
   const { getState, setState } = simulator;
   const permissions = createBrowserPermissions(simulator);
+  const pushGateway = createFakePushGateway();
+  subscribeToInput(simulator, 'pushMessage', pushGateway.deliverMessage);
 
   return {
     serverUrl: location.origin,
@@ -68,7 +70,7 @@ export function createBrowserPlatform(
     sharing: createBrowserSharing(simulator),
     documentPicker: createBrowserDocumentPicker(),
     notifications: createBrowserNotifications(simulator),
-    pushGateway: createFakePushGateway(),
+    pushGateway,
     callAlert: createBrowserCallAlert(simulator),
     ...createBrowserCallAdapters({
       permissions,

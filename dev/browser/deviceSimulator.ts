@@ -13,6 +13,7 @@ import type {
   PermissionName,
   PermissionStatus,
 } from '../../src/domain/platform/permissions';
+import type { PushMessage } from '../../src/domain/platform/pushGateway';
 import type { Unsubscribe } from '../../src/domain/platform/subscription';
 import type { DeviceOptions, PermissionStatuses } from './deviceOptions';
 
@@ -34,6 +35,8 @@ export interface DeviceInputs {
   pressedNotification: NotificationTarget | null;
   /** Each new value is delivered as a press on the system's call alert. */
   callAlertAction: CallAlertAction | null;
+  /** Each new value is delivered by the fake push gateway. */
+  pushMessage: PushMessage | null;
 }
 
 /** Written by the adapters, and read by a test or the dev page. */
@@ -75,6 +78,7 @@ export function createDeviceSimulator(options: DeviceOptions): DeviceSimulator {
     permissionPromptResult: 'granted',
     pressedNotification: null,
     callAlertAction: null,
+    pushMessage: null,
     sharedText: null,
     sharedFile: null,
     copiedText: null,

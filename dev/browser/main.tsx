@@ -1,6 +1,5 @@
 import { createRoot } from 'react-dom/client';
 import { TextInput } from 'react-native';
-import { createApp } from '../../App';
 import { createBrowserPlatform } from './createBrowserPlatform';
 import { parseDeviceOptions } from './deviceOptions';
 import { createDeviceSimulator } from './deviceSimulator';
@@ -17,6 +16,8 @@ Object.assign(TextInput.State, {
 const options = parseDeviceOptions(location.search);
 window.deviceSimulator = createDeviceSimulator(options);
 installOfflineSimulation(window.deviceSimulator);
+// socket.io-client captures the WebSocket class on import, so the app loads after the simulation.
+const { createApp } = await import('../../App');
 const platform = createBrowserPlatform(options, window.deviceSimulator);
 
 // Only the first launch signs in or pairs, so that a reload keeps a sign-out or an unpairing.

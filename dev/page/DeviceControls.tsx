@@ -24,7 +24,7 @@ interface ToggleProps {
 function Toggle({ label, icon, isOn, onChange }: ToggleProps) {
   return (
     <button
-      className="icon device-toggle"
+      className="icon device-control"
       role="switch"
       title={label}
       aria-label={label}
@@ -36,8 +36,20 @@ function Toggle({ label, icon, isOn, onChange }: ToggleProps) {
   );
 }
 
-export function DeviceControls({ simulator }: { simulator: DeviceSimulator }) {
+interface DeviceControlsProps {
+  simulator: DeviceSimulator;
+  isPhone: boolean;
+}
+
+export function DeviceControls({ simulator, isPhone }: DeviceControlsProps) {
   const { isOnline, permissions } = useStore(simulator);
+
+  function pushTestCall() {
+    simulator.setState({
+      pushMessage: { type: 'test_ring', callId: crypto.randomUUID() },
+    });
+  }
+
   return (
     <div className="device-controls">
       <Toggle
@@ -61,6 +73,16 @@ export function DeviceControls({ simulator }: { simulator: DeviceSimulator }) {
           }
         />
       ))}
+      {isPhone && (
+        <button
+          className="icon device-control"
+          title="Push a test call"
+          aria-label="Push a test call"
+          onClick={pushTestCall}
+        >
+          ring_volume
+        </button>
+      )}
     </div>
   );
 }

@@ -49,7 +49,12 @@ export function DeviceFrame({
           <h2>{title}</h2>
           <p>{subtitle}</p>
         </hgroup>
-        {simulator && <DeviceControls simulator={simulator} />}
+        {simulator && (
+          <DeviceControls
+            simulator={simulator}
+            isPhone={options.kind === 'phone'}
+          />
+        )}
       </header>
       <div className="bezel">
         <div

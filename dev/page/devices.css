@@ -54,9 +54,9 @@
   border-radius: 16px;
   background: var(--surface);
 
-  .device-toggle {
-    width: 28px;
-    height: 28px;
+  .device-control {
+    width: 26px;
+    height: 26px;
     border-radius: 50%;
     color: var(--text-secondary);
     font-size: 16px;
