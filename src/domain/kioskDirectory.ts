@@ -37,7 +37,7 @@ function splitWords(text: string): string[] {
   return text.replace(APOSTROPHES, '').split(WORD_SEPARATORS).filter(Boolean);
 }
 
-function normalizeWords(text: string): string[] {
+export function normalizeWords(text: string): string[] {
   return splitWords(
     text
       .toLowerCase()

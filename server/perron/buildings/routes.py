@@ -1,8 +1,10 @@
+from http import HTTPStatus
+
 from fastapi import APIRouter
 
 from perron.auth.dependencies import Context, CurrentManager
 from perron.buildings import service
-from perron.buildings.schemas import BuildingSettings
+from perron.buildings.schemas import BuildingSettings, BuildingSettingsChanges
 
 router = APIRouter(prefix="/buildings/{building_id}/settings", tags=["buildings"])
 
@@ -12,9 +14,8 @@ async def get_building_settings(manager: CurrentManager) -> BuildingSettings:
     return BuildingSettings.model_validate(manager.building)
 
 
-@router.put("")
-async def save_building_settings(
-    context: Context, manager: CurrentManager, body: BuildingSettings
-) -> BuildingSettings:
-    await service.save_settings(context, manager.building.id, body)
-    return body
+@router.patch("", status_code=HTTPStatus.NO_CONTENT)
+async def update_building_settings(
+    context: Context, manager: CurrentManager, body: BuildingSettingsChanges
+) -> None:
+    await service.update_settings(context, manager.building.id, body)

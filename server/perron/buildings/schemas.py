@@ -9,7 +9,7 @@ from perron.models.base import Language
 MAX_PRIVACY_CONTACT_LENGTH = 120
 
 PrivacyContact = Annotated[
-    str, StringConstraints(min_length=1, max_length=MAX_PRIVACY_CONTACT_LENGTH), SingleLine
+    str, StringConstraints(max_length=MAX_PRIVACY_CONTACT_LENGTH), SingleLine
 ]
 
 
@@ -21,5 +21,13 @@ class NewBuilding(WireModel):
 
 class BuildingSettings(WireModel):
     language: Language
-    privacy_contact: PrivacyContact | None
+    privacy_contact: str | None
     offline_codes_enabled: bool
+
+
+class BuildingSettingsChanges(WireModel):
+    """An empty `privacyContact` removes the contact."""
+
+    language: Language | None = None
+    privacy_contact: PrivacyContact | None = None
+    offline_codes_enabled: bool | None = None

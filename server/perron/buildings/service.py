@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlmodel import col, select
 
 from perron.buildings.locking import lock_building
-from perron.buildings.schemas import BuildingSettings
+from perron.buildings.schemas import BuildingSettingsChanges
 from perron.context import AppContext
 from perron.core.errors import ConflictError, NotFoundError
 from perron.kiosks.events import emit_kiosk_update
@@ -17,15 +17,18 @@ from perron.realtime.rooms import get_managers_room
 from perron.unlocks.notices import notify_codes_changed
 
 
-async def save_settings(context: AppContext, building_id: UUID, settings: BuildingSettings) -> None:
+async def update_settings(
+    context: AppContext, building_id: UUID, changes: BuildingSettingsChanges
+) -> None:
     async with context.begin() as transaction:
         building = await lock_building(transaction, building_id)
-        if settings.offline_codes_enabled != building.offline_codes_enabled:
+        if changes.offline_codes_enabled is not None:
             entry_point_ids = await transaction.session.exec(
                 select(EntryPoint.id).where(EntryPoint.building_id == building_id)
             )
             await notify_codes_changed(transaction, entry_point_ids.all())
-        building.sqlmodel_update(dict(settings))
+        building.sqlmodel_update(changes.model_dump(exclude_none=True, by_alias=False))
+        building.privacy_contact = building.privacy_contact or None
         emit_kiosk_update(transaction, building_id)
         transaction.emit(MembershipUpdateEvent(), get_managers_room(building_id))
 

@@ -3,11 +3,10 @@ import pytest
 from tests.support.console import ConsoleClient
 
 CSV_UPLOAD = {"files": {"file": ("list.csv", b"unit,email\n1,a@example.com")}}
-SETTINGS = {"language": "fr", "privacyContact": None, "offlineCodesEnabled": True}
 
 BUILDING_REQUESTS = [
     ("GET", "settings", {}),
-    ("PUT", "settings", {"json": SETTINGS}),
+    ("PATCH", "settings", {"json": {"offlineCodesEnabled": True}}),
     ("POST", "entry-points", {"json": {"name": "Garage", "kind": "garage"}}),
     ("GET", "units", {}),
     ("POST", "units", {"json": {"label": "1", "directoryName": "A"}}),

@@ -32,5 +32,6 @@ export * from './SkeletonList';
 export * from './StatusChip';
 export * from './StatusDot';
 export * from './TextField';
+export * from './TilePicker';
 export * from './Toggle';
 export * from './Touchable';
