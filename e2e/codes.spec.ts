@@ -5,8 +5,8 @@ import {
   createCodeThroughApi,
   DISPLAYED_CODE_PATTERN,
   swipeRowLeft,
-  typeOnKeypad,
 } from './support/codes';
+import { pressDigits } from './support/kiosk';
 
 const openCodes = (phone: Page) =>
   phone.getByRole('tab', { name: 'Codes' }).click();
@@ -33,10 +33,10 @@ async function readDisplayedCode(phone: Page) {
 async function enterFiveWrongCodes(kiosk: Page) {
   await openKeypad(kiosk);
   for (const code of ['111111', '222222', '333333', '444444']) {
-    await typeOnKeypad(kiosk, code);
+    await pressDigits(kiosk, code);
     await expect(kiosk.getByText('Code not valid')).toBeVisible();
   }
-  await typeOnKeypad(kiosk, '555555');
+  await pressDigits(kiosk, '555555');
 }
 
 test('acceptance 5: a one-use guest code for tomorrow is shown once and listed as active', async ({
@@ -81,10 +81,10 @@ test('acceptance 6: a one-use code opens the door once and becomes used', async 
   await openCodes(phone);
 
   await openKeypad(kiosk);
-  await typeOnKeypad(kiosk, code);
+  await pressDigits(kiosk, code);
   await expect(kiosk.getByText('Door open')).toBeVisible();
   await openKeypad(kiosk);
-  await typeOnKeypad(kiosk, code);
+  await pressDigits(kiosk, code);
 
   await expect(kiosk.getByText('Code not valid')).toBeVisible();
   await expect(getCodeRow(phone)).toContainText(/1\/1\suses.*Used/);
@@ -116,7 +116,7 @@ test('acceptance 7: a revoked code is rejected at the kiosk', async ({
   await phone.getByRole('button', { name: 'Revoke', exact: true }).click();
   await expect(getCodeRow(phone)).toContainText('Revoked');
   await openKeypad(kiosk);
-  await typeOnKeypad(kiosk, code);
+  await pressDigits(kiosk, code);
 
   await expect(kiosk.getByText('Code not valid')).toBeVisible();
   expect(
@@ -186,7 +186,7 @@ test('four taps from Home share a code that opens the door', async ({
 
   const { sharedText } = await readDeviceState(phone);
   await openKeypad(kiosk);
-  await typeOnKeypad(kiosk, normalizeDigitCode(sharedText!));
+  await pressDigits(kiosk, normalizeDigitCode(sharedText!));
   await expect(kiosk.getByText('Door open')).toBeVisible();
 });
 

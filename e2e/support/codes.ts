@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { expect, type Locator, type Page } from '@playwright/test';
+import type { Locator } from '@playwright/test';
 import {
   type AccessCodeCreate,
   createAccessCode,
@@ -37,11 +37,4 @@ export async function swipeRowLeft(row: Locator) {
   await mouse.down();
   await mouse.move(x, y + height / 2, { steps: 10 });
   await mouse.up();
-}
-
-export async function typeOnKeypad(kiosk: Page, code: string) {
-  await expect(kiosk.getByLabel('Access code')).toHaveValue('');
-  for (const digit of code) {
-    await kiosk.getByRole('button', { name: digit, exact: true }).click();
-  }
 }
