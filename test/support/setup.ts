@@ -1,3 +1,5 @@
+import * as timers from 'node:timers';
+import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 import { runCleanups } from './cleanup';
@@ -10,6 +12,12 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// The garbage collection timeout of an unused query would keep Jest from exiting.
+timeoutManager.setTimeoutProvider({
+  ...timers,
+  setTimeout: (handler, delayMs) => timers.setTimeout(handler, delayMs).unref(),
+});
 
 setUpTests();
 configure({ asyncUtilTimeout: 10_000 });
