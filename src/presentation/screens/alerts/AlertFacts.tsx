@@ -30,7 +30,10 @@ export function AlertFacts({ alert }: { alert: AlertRead }) {
     currentBuilding.isManager && currentBuilding.id === alert.buildingId;
 
   function openAccessLog() {
-    navigation.navigate('Manager');
+    navigation.navigate('Manager', {
+      screen: 'AccessLog',
+      params: { around: alert.at, entryPointId: alert.entryPointId },
+    });
   }
 
   return (
