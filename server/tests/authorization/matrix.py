@@ -1,0 +1,95 @@
+"""The roles that each route and socket event admits, on the resident's own resources."""
+
+from tests.authorization.scenario import Role
+
+ANYONE = set(Role)
+RESIDENT = {Role.RESIDENT}
+MANAGER = {Role.MANAGER}
+MEMBERS = {Role.RESIDENT, Role.OTHER_UNIT, Role.MANAGER}
+USERS = MEMBERS | {Role.OTHER_BUILDING, Role.REMOVED_MEMBER}
+KIOSK = {Role.KIOSK}
+ANY_KIOSK = {Role.KIOSK, Role.OTHER_KIOSK}
+CONTROLLER = {Role.CONTROLLER}
+
+ROUTE_ROLES = {
+    "check_health": ANYONE,
+    "check_readiness": ANYONE,
+    "request_sign_in_code": ANYONE,
+    "verify_sign_in_code": ANYONE,
+    "refresh_tokens": ANYONE,
+    "request_pairing_code": ANYONE,
+    "get_pairing_progress": ANY_KIOSK,
+    "revoke_kiosk_credential": ANY_KIOSK,
+    "sign_out": USERS,
+    "get_profile": USERS,
+    "update_profile": USERS,
+    "list_signed_in_devices": USERS,
+    "list_current_calls": USERS,
+    "register_device": USERS,
+    "update_notification_preferences": USERS,
+    "schedule_test_ring": USERS,
+    "list_entry_points": MEMBERS,
+    "list_feed_items": MEMBERS,
+    "list_alerts": MEMBERS,
+    "get_alert_summary": MEMBERS,
+    "mark_alerts_read": MEMBERS,
+    "list_access_codes": MEMBERS,
+    "create_access_code": MEMBERS,
+    "sign_out_device": RESIDENT,
+    "get_access_code": RESIDENT,
+    "revoke_access_code": RESIDENT,
+    "get_alert": RESIDENT,
+    "get_snapshot": RESIDENT,
+    "review_alert": MANAGER,
+    "list_access_log": MANAGER,
+    "export_access_log": MANAGER,
+    "get_building_settings": MANAGER,
+    "save_building_settings": MANAGER,
+    "create_entry_point": MANAGER,
+    "update_entry_point": MANAGER,
+    "delete_entry_point": MANAGER,
+    "get_entry_point_usage": MANAGER,
+    "enrol_controller": MANAGER,
+    "list_kiosks": MANAGER,
+    "check_pairing_code": MANAGER,
+    "pair_kiosk": MANAGER,
+    "rename_kiosk": MANAGER,
+    "unpair_kiosk": MANAGER,
+    "change_kiosk_pin": MANAGER,
+    "clear_keypad_lock": MANAGER,
+    "list_residents": MANAGER,
+    "invite_resident": MANAGER,
+    "resend_invitation": MANAGER,
+    "move_resident": MANAGER,
+    "remove_resident": MANAGER,
+    "preview_resident_import": MANAGER,
+    "import_residents": MANAGER,
+    "list_units": MANAGER,
+    "create_unit": MANAGER,
+    "update_unit": MANAGER,
+    "delete_unit": MANAGER,
+    "get_kiosk_configuration": ANY_KIOSK,
+    "list_directory_entries": ANY_KIOSK,
+    "get_current_kiosk_call": ANY_KIOSK,
+    "submit_code_entry": ANY_KIOSK,
+    "upload_snapshot": KIOSK,
+}
+
+EVENT_ROLES = {
+    "clock:sync": ANYONE - {Role.ANONYMOUS},
+    "unlock": MEMBERS,
+    "call:start": KIOSK,
+    "call:answer": RESIDENT,
+    "call:decline": RESIDENT,
+    "call:signal": RESIDENT | KIOSK,
+    "call:end": RESIDENT | KIOSK,
+    "kiosk:heartbeat": ANY_KIOSK,
+    "kiosk:report": ANY_KIOSK,
+    "controller:heartbeat": CONTROLLER,
+    "controller:acknowledge": CONTROLLER,
+    "controller:anomaly": CONTROLLER,
+    "controller:door-closed": CONTROLLER,
+    "controller:code-cache": CONTROLLER,
+    "controller:code-entry": CONTROLLER,
+    "controller:offline-entry": CONTROLLER,
+}
