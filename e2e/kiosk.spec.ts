@@ -6,7 +6,14 @@ import {
   setDeviceState,
   test,
 } from './support';
-import { getButton, openPinScreen, pressDigits } from './support/kiosk';
+import { createCodeThroughApi } from './support/codes';
+import {
+  getButton,
+  openKiosksTab,
+  openPinScreen,
+  pairThroughScreens,
+  pressDigits,
+} from './support/kiosk';
 
 test('a directory change reaches an open directory', async ({
   building,
@@ -59,4 +66,63 @@ test('the PIN chosen at pairing works after an offline restart', async ({
   await expect
     .poll(() => readDeviceState(tablet))
     .toMatchObject({ kioskLockState: 'unlocked' });
+});
+
+test('a manager pairs a tablet through the screens', async ({
+  building,
+  openDevice,
+  openPhone,
+  t,
+}) => {
+  const tablet = await openDevice({ kind: 'tablet' });
+  const phone = await openPhone(building.manager);
+  await openKiosksTab(phone, t);
+
+  await pairThroughScreens(tablet, phone, 'Front lobby');
+
+  await expect(
+    tablet.getByRole('heading', { name: 'The Alder' }),
+  ).toBeVisible();
+  await phone.getByText('Online · Front lobby').click();
+  await expect(
+    phone.getByText('Locked to Perron', { exact: true }),
+  ).toBeVisible();
+});
+
+test('a tablet leaves kiosk mode when a manager unpairs it', async ({
+  building,
+  openKiosk,
+  openPhone,
+  t,
+}) => {
+  const tablet = await openKiosk(building);
+  const phone = await openPhone(building.manager);
+  await openKiosksTab(phone, t);
+  await phone.getByText('Online · Front lobby').click();
+
+  await getButton(phone, 'Unpair tablet').click();
+  await getButton(phone, 'Unpair').click();
+
+  await expect(tablet.getByText('This tablet was unpaired')).toBeVisible();
+  await expect(phone.getByText('No kiosks yet')).toBeVisible();
+});
+
+test('an accepted code stores a snapshot of the visitor', async ({
+  building,
+  createApiClient,
+  database,
+  openKiosk,
+}) => {
+  const { code } = await createCodeThroughApi(
+    await createApiClient(building.resident),
+    building,
+  );
+  const tablet = await openKiosk(building);
+  await getButton(tablet, 'Enter code').click();
+
+  await pressDigits(tablet, code);
+
+  await expect
+    .poll(() => database.listRows('alerts', { building_id: building.id }))
+    .toMatchObject([{ is_snapshot_stored: true }]);
 });

@@ -1,5 +1,5 @@
-import { createAccessCode } from '../../src/data/generated';
 import { expect, MANAGER_PIN, setDeviceState, test } from '../support';
+import { createCodeThroughApi } from '../support/codes';
 import {
   getButton,
   openPinScreen,
@@ -147,21 +147,13 @@ for (const [controller, titleKey, name] of [
     const building = await createBuilding({
       entryPoints: [{ name: 'Front lobby', controller }],
     });
-    const { data } = await createAccessCode({
-      client: await createApiClient(building.resident),
-      path: { building_id: building.id },
-      body: {
-        requestId: crypto.randomUUID(),
-        label: 'Delivery',
-        category: 'delivery',
-        entryPointIds: [building.entryPoint.id],
-        window: { durationMinutes: 60 },
-        maxUses: 1,
-      },
-    });
+    const { code } = await createCodeThroughApi(
+      await createApiClient(building.resident),
+      building,
+    );
     const tablet = await openKiosk(building);
     await getButton(tablet, t('kiosk.enterCode')).click();
-    await pressDigits(tablet, data.code);
+    await pressDigits(tablet, code);
     await expect(tablet.getByText(t(titleKey))).toBeVisible();
     await captureScreen(tablet, name);
   });

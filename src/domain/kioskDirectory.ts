@@ -16,6 +16,8 @@ export interface DirectoryRow {
 export interface DirectoryIndex {
   nameRows: DirectoryRow[];
   unitRows: DirectoryRow[];
+  /** Every name, then the units that are listed under their label alone. */
+  browsingRows: DirectoryRow[];
 }
 
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
@@ -87,13 +89,12 @@ function compareRows(first: DirectoryRow, second: DirectoryRow): number {
 export function buildDirectoryIndex(
   entries: readonly DirectoryEntry[],
 ): DirectoryIndex {
-  return {
-    nameRows: entries
-      .filter(entry => entry.directoryName !== '')
-      .map(buildNameRow)
-      .sort(compareRows),
-    unitRows: entries.map(buildUnitRow).sort(compareRows),
-  };
+  const hasName = (entry: DirectoryEntry) =>
+    entry.directoryName !== entry.label;
+  const nameRows = entries.filter(hasName).map(buildNameRow).sort(compareRows);
+  const unitRows = entries.map(buildUnitRow).sort(compareRows);
+  const unnamedRows = unitRows.filter(row => !hasName(row.entry));
+  return { nameRows, unitRows, browsingRows: [...nameRows, ...unnamedRows] };
 }
 
 /** Names in which every term starts a word come first: Côté, then Northcote. */
@@ -121,14 +122,14 @@ function searchUnits(rows: DirectoryRow[], terms: string[]): DirectoryRow[] {
   );
 }
 
-/** Ignores case, accents, hyphens and apostrophes. An empty `query` lists every name. */
+/** Ignores case, accents, hyphens and apostrophes. */
 export function searchDirectory(
   index: DirectoryIndex,
   query: string,
 ): DirectoryRow[] {
   const terms = normalizeWords(query);
   if (terms.length === 0) {
-    return index.nameRows;
+    return index.browsingRows;
   }
   const unitMatches = searchUnits(index.unitRows, terms);
   if (unitMatches.length > 0 && /\d/.test(query)) {

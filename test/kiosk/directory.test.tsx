@@ -1,11 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { BUILDING_ID } from '../factories/account';
 import { buildDirectoryEntry } from '../factories/kiosk';
-import { pressButton, renderKiosk } from '../support/renderKiosk';
+import { pressButton } from '../support/interactions';
+import { renderKiosk } from '../support/renderKiosk';
 
 async function openDirectory(query = '') {
   const app = await renderKiosk();
-  pressButton('Call a resident');
+  await pressButton('Call a resident');
   fireEvent.changeText(screen.getByRole('searchbox'), query);
   return app;
 }
@@ -33,7 +34,7 @@ test('a search with no result says so', async () => {
 test('an empty directory offers the keypad', async () => {
   await renderKiosk({ directory: [] });
 
-  pressButton('Call a resident');
+  await pressButton('Call a resident');
 
   expect(
     await screen.findByText('No residents are listed yet'),

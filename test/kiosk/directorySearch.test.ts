@@ -14,6 +14,7 @@ const INDEX = buildDirectoryIndex([
   buildDirectoryEntry('PH-2', 'Francœur'),
   buildDirectoryEntry('410', 'T. Đặng'),
   buildDirectoryEntry('411', '王芳'),
+  buildDirectoryEntry('600', '600'),
 ]);
 
 function listTitles(query: string) {
@@ -67,6 +68,10 @@ test('browsing lists names alphabetically, ignoring initials', () => {
     'É. Côté',
     'Côté-Lavoie',
   ]);
+});
+
+test('browsing ends with the units that have no name', () => {
+  expect(listTitles('').at(-1)).toBe('Unit 600');
 });
 
 test.each([

@@ -1,15 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildKioskConfiguration } from '../factories/kiosk';
-import {
-  advanceTime,
-  pressButton,
-  pressDigits,
-  renderKiosk,
-} from '../support/renderKiosk';
+import { pressButton } from '../support/interactions';
+import { advanceTime, pressDigits, renderKiosk } from '../support/renderKiosk';
 
 async function showPromptOverKeypad() {
   const app = await renderKiosk();
-  pressButton('Enter code');
+  await pressButton('Enter code');
   pressDigits('004');
   await advanceTime(app, 30_000);
   return app;
@@ -24,7 +20,7 @@ test('30 seconds without a touch offer more time', async () => {
 test('asking for more time keeps the input', async () => {
   await showPromptOverKeypad();
 
-  pressButton('I need more time');
+  await pressButton('I need more time');
 
   expect(screen.getByLabelText('Access code')).toHaveDisplayValue('004');
 });
@@ -34,13 +30,13 @@ test('an ignored prompt clears the input for the next visitor', async () => {
 
   await advanceTime(app, 20_000);
 
-  pressButton('Enter code');
+  await pressButton('Enter code');
   expect(screen.getByLabelText('Access code')).toHaveDisplayValue('');
 });
 
 test('typing a search counts as activity', async () => {
   const app = await renderKiosk();
-  pressButton('Call a resident');
+  await pressButton('Call a resident');
   await advanceTime(app, 20_000);
 
   fireEvent.changeText(screen.getByRole('searchbox'), 'c');
@@ -53,8 +49,8 @@ test("an ignored prompt restores the building's language", async () => {
   const app = await renderKiosk({
     configuration: buildKioskConfiguration({ language: 'fr' }),
   });
-  pressButton('English');
-  pressButton('Enter code');
+  await pressButton('English');
+  await pressButton('Enter code');
 
   await advanceTime(app, 30_000);
   await advanceTime(app, 20_000);
@@ -64,7 +60,7 @@ test("an ignored prompt restores the building's language", async () => {
 
 test("the idle screen restores the building's language without a prompt", async () => {
   const app = await renderKiosk();
-  pressButton('Français');
+  await pressButton('Français');
 
   await advanceTime(app, 30_000);
 

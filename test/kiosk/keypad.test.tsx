@@ -4,20 +4,16 @@ import {
   buildCodeEntryResult,
   buildKioskConfiguration,
 } from '../factories/kiosk';
+import { pressButton } from '../support/interactions';
 import { restartApp } from '../support/renderApp';
-import {
-  advanceTime,
-  pressButton,
-  pressDigits,
-  renderKiosk,
-} from '../support/renderKiosk';
+import { advanceTime, pressDigits, renderKiosk } from '../support/renderKiosk';
 
 const ENTRY_ROUTE = 'POST /kiosk/code-entries';
 
 async function openKeypad(result = buildCodeEntryResult('opened')) {
   const app = await renderKiosk();
   app.server.stub(ENTRY_ROUTE, result);
-  pressButton('Enter code');
+  await pressButton('Enter code');
   return app;
 }
 
@@ -42,7 +38,7 @@ test('a mistyped digit can be deleted', async () => {
   const { server } = await openKeypad();
   pressDigits('009');
 
-  pressButton('Delete last digit');
+  await pressButton('Delete last digit');
   pressDigits('4217');
 
   await screen.findByText('Door open');
@@ -101,7 +97,7 @@ test('the keypad is still locked after a restart', async () => {
   app.server.stub('GET /kiosk', buildLockedConfiguration(900_000));
 
   await restartApp(app);
-  pressButton('Enter code');
+  await pressButton('Enter code');
 
   expect(await screen.findByText('Keypad locked')).toBeOnTheScreen();
 });
@@ -109,7 +105,7 @@ test('the keypad is still locked after a restart', async () => {
 test('a lock that has ended leaves the keys enabled', async () => {
   await renderKiosk({ configuration: buildLockedConfiguration(-60_000) });
 
-  pressButton('Enter code');
+  await pressButton('Enter code');
 
   expect(screen.getByRole('button', { name: '1' })).toBeEnabled();
 });
@@ -118,7 +114,7 @@ test('the keypad unlocks when a manager clears the lock', async () => {
   const { server } = await renderKiosk({
     configuration: buildLockedConfiguration(900_000),
   });
-  pressButton('Enter code');
+  await pressButton('Enter code');
   server.stub('GET /kiosk', buildKioskConfiguration());
 
   server.emit('kiosk:update', { buildingId: BUILDING_ID });

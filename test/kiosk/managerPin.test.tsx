@@ -6,13 +6,9 @@ import {
   buildPinVerifier,
   MANAGER_PIN,
 } from '../factories/kiosk';
+import { pressButton } from '../support/interactions';
 import { restartApp } from '../support/renderApp';
-import {
-  advanceTime,
-  pressButton,
-  pressDigits,
-  renderKiosk,
-} from '../support/renderKiosk';
+import { advanceTime, pressDigits, renderKiosk } from '../support/renderKiosk';
 
 const WRONG_PIN = '111111';
 
@@ -125,7 +121,7 @@ test('resuming kiosk mode locks the tablet again', async () => {
   const { platform } = await renderKiosk();
   await leaveKioskMode();
 
-  pressButton('Resume kiosk mode');
+  await pressButton('Resume kiosk mode');
 
   await waitFor(() =>
     expect(platform.kioskLock.startLock).toHaveBeenCalledTimes(2),
@@ -146,8 +142,8 @@ test('unpairing at the tablet revokes its credential', async () => {
   const { server } = await renderKiosk();
   await leaveKioskMode();
 
-  pressButton('Unpair this tablet');
-  pressButton('Unpair');
+  await pressButton('Unpair this tablet');
+  await pressButton('Unpair');
 
   await waitFor(() =>
     expect(server.getRequests('DELETE /kiosk/pairing')).toHaveLength(1),

@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildKioskConfiguration, KIOSK_CREDENTIAL } from '../factories/kiosk';
+import { pressButton } from '../support/interactions';
 import { renderApp, restartApp } from '../support/renderApp';
-import { advanceTime, pressButton } from '../support/renderKiosk';
+import { advanceTime } from '../support/renderKiosk';
 
 const SET_UP_LABEL = 'Set up this tablet as a kiosk';
 
@@ -15,7 +16,7 @@ async function showPairingCode() {
   app.server.stub('GET /kiosk/pairing', { status: 'pending' });
   app.server.stub('GET /kiosk', buildKioskConfiguration());
   app.server.stub('GET /kiosk/directory', []);
-  pressButton(SET_UP_LABEL);
+  await pressButton(SET_UP_LABEL);
   await screen.findByText('004 217');
   return app;
 }
@@ -69,7 +70,7 @@ test('an expired code offers a new one', async () => {
 test('going back to sign-in cancels the code', async () => {
   const { server } = await showPairingCode();
 
-  pressButton('Back');
+  await pressButton('Back');
 
   expect(screen.getByText(SET_UP_LABEL)).toBeOnTheScreen();
   await waitFor(() =>
@@ -81,7 +82,7 @@ test('a tablet with no network says why it has no code', async () => {
   const { server } = await renderApp({ isSignedIn: false });
   server.setReachable(false);
 
-  pressButton(SET_UP_LABEL);
+  await pressButton(SET_UP_LABEL);
 
   expect(await screen.findByText(/Check your connection/)).toBeOnTheScreen();
 });

@@ -1,8 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { BUILDING_ID } from '../factories/account';
 import { KIOSK_CREDENTIAL } from '../factories/kiosk';
+import { pressButton } from '../support/interactions';
 import { restartApp } from '../support/renderApp';
-import { advanceTime, pressButton, renderKiosk } from '../support/renderKiosk';
+import { advanceTime, renderKiosk } from '../support/renderKiosk';
 
 const UNAVAILABLE_TEXT = 'Service unavailable, please try later';
 
@@ -15,7 +16,7 @@ test('a restarted tablet resumes kiosk mode', async () => {
 
 test('a lost connection replaces the keypad with "Service unavailable"', async () => {
   const { server } = await renderKiosk();
-  pressButton('Enter code');
+  await pressButton('Enter code');
 
   server.setReachable(false);
 
@@ -41,7 +42,7 @@ test('the tablet returns to its idle screen after a render error', async () => {
     .mockImplementation(() => {
       throw new Error('Render failure');
     });
-  pressButton('Français');
+  await pressButton('Français');
   expect(screen.queryByText('The Alder')).toBeNull();
   getServerTimeMs.mockRestore();
   consoleError.mockRestore();

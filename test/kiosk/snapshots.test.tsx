@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildCodeEntryResult } from '../factories/kiosk';
-import { pressButton, pressDigits, renderKiosk } from '../support/renderKiosk';
+import { pressButton } from '../support/interactions';
+import { pressDigits, renderKiosk } from '../support/renderKiosk';
 
 const ALERT_ID = '00000000-0000-4000-8000-0000000000e1';
 const UPLOAD_ROUTE = `POST /kiosk/alerts/${ALERT_ID}/snapshot`;
@@ -19,7 +20,7 @@ test('a failed upload does not stop an unlock', async () => {
   const { server } = await renderKiosk();
   server.stubError(UPLOAD_ROUTE, 413, 'payload_too_large');
   server.stub('POST /kiosk/code-entries', buildCodeEntryResult('opened'));
-  pressButton('Enter code');
+  await pressButton('Enter code');
   pressDigits('00421');
   server.emit('snapshot:request', { alertId: ALERT_ID });
   await waitFor(() => expect(server.getRequests(UPLOAD_ROUTE)).toHaveLength(1));
@@ -36,7 +37,7 @@ test('a camera that never opens does not delay an unlock', async () => {
     server.emit('snapshot:request', { alertId: ALERT_ID });
     return buildCodeEntryResult('opened');
   });
-  pressButton('Enter code');
+  await pressButton('Enter code');
 
   pressDigits('004217');
 
@@ -45,12 +46,12 @@ test('a camera that never opens does not delay an unlock', async () => {
 
 test('the camera closes when a visitor leaves the keypad', async () => {
   const { platform } = await renderKiosk();
-  pressButton('Enter code');
+  await pressButton('Enter code');
   await waitFor(() =>
     expect(platform.callMedia.getOpenKinds()).toEqual(['video']),
   );
 
-  pressButton('Back');
+  await pressButton('Back');
 
   await waitFor(() => expect(platform.callMedia.getOpenKinds()).toEqual([]));
 });

@@ -42,10 +42,6 @@ export async function renderKiosk({
   return app;
 }
 
-export function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
 export function pressDigits(digits: string) {
   for (const digit of digits) {
     fireEvent.press(screen.getByText(digit));

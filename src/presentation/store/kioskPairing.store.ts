@@ -4,10 +4,10 @@ import type { KioskConfiguration } from '../../domain/api';
 import type { Platform } from '../../infrastructure/platform';
 import type { KioskPairingService } from '../../infrastructure/services/kioskPairing.service';
 
-export const PAIRING_POLL_INTERVAL_MS = 1000;
+const PAIRING_POLL_INTERVAL_MS = 1000;
 
 /** `expiresAtMs` is on the clock of `performance.now`. `unpaired` follows a revoked credential. */
-export type Pairing =
+type Pairing =
   | { status: 'unpaired' | 'requesting' | 'expired' }
   | { status: 'failed'; error: unknown }
   | WaitingPairing;

@@ -4,11 +4,12 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '../../components';
 import { useCountdown } from '../../hooks/useCountdown';
 import { KioskBackdrop } from './KioskBackdrop';
+import { KioskHeader } from './KioskHeader';
 import { KioskMessage } from './KioskMessage';
 import { useTimeout } from './useTimeout';
 
 /** WCAG 2.2.1 requires at least 20 seconds in which to ask for more time. */
-export const INACTIVITY_PROMPT_MS = 20_000;
+const INACTIVITY_PROMPT_MS = 20_000;
 
 interface InactivityPromptProps {
   onContinue(): void;
@@ -35,6 +36,7 @@ export function InactivityPrompt({
       style={StyleSheet.absoluteFill}
     >
       <KioskBackdrop>
+        <KioskHeader />
         <KioskMessage
           icon="hourglass-bottom"
           title={t('kiosk.inactivity.title')}

@@ -12,7 +12,7 @@ import { TabletStatus } from './TabletStatus';
 import { useKioskLayout } from './useKioskLayout';
 import { useTimeout } from './useTimeout';
 
-export const AUTO_RESUME_MINUTES = 2;
+const AUTO_RESUME_MINUTES = 2;
 
 /** Follows the manager PIN. The tablet stays paired, and is no longer confined to the app. */
 export function PausedScreen({
@@ -35,9 +35,16 @@ export function PausedScreen({
     isForeground ? AUTO_RESUME_MINUTES * 60_000 : null,
   );
 
+  const header = (
+    <KioskHeader>
+      <AppText variant="kioskCaption">{`${configuration.buildingName} · ${configuration.name}`}</AppText>
+    </KioskHeader>
+  );
+
   if (isConfirmingUnpair) {
     return (
       <KioskBackdrop>
+        {header}
         <KioskMessage
           icon="link-off"
           tone="error"
@@ -63,9 +70,7 @@ export function PausedScreen({
 
   return (
     <KioskBackdrop>
-      <KioskHeader>
-        <AppText variant="kioskCaption">{`${configuration.buildingName} · ${configuration.name}`}</AppText>
-      </KioskHeader>
+      {header}
       <ScrollView
         contentContainerStyle={[styles.content, { paddingHorizontal: inset }]}
       >

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { createEmitter } from '../../../domain/emitter';
 import { usePlatform } from '../../hooks/usePlatform';
 
-export const INACTIVITY_TIMEOUT_MS = 30_000;
+const INACTIVITY_TIMEOUT_MS = 30_000;
 
 /** `isInactive` becomes true 30 s after the last `recordActivity`, which renders nothing by itself. */
 export function useInactivity() {

@@ -4,10 +4,10 @@ import {
   BackHeader,
   Confirmation,
   EmptyState,
+  OfflineBanner,
   QueryPlaceholder,
   Screen,
 } from '../../../components';
-import { OfflineBanner } from '../../../components/OfflineBanner';
 import { useLastVisibleValue } from '../../../hooks/useLastVisibleValue';
 import type { RootScreenProps } from '../../../navigation/rootStack';
 import { useToast } from '../../../providers/ToastProvider';

@@ -4,10 +4,10 @@ import {
   Button,
   EmptyState,
   LargeHeader,
+  OfflineBanner,
   PagedList,
   Screen,
 } from '../../../components';
-import { OfflineBanner } from '../../../components/OfflineBanner';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { KioskRow } from './KioskRow';
 import { useKiosks } from './useKiosks';
