@@ -6,10 +6,10 @@ import {
 } from '../../data/generated';
 import type { HttpClient } from '../../data/httpClient';
 import type { SocketClient } from '../../data/socketClient';
+import { buildUploadOptions } from '../../data/upload';
 import type { Cryptography } from '../../domain/platform/cryptography';
 import type { UploadableFile } from '../../domain/platform/files';
 import { UNLOCK_DEADLINE_MS } from '../../domain/unlock';
-import { buildUploadOptions } from '../../data/upload';
 
 export type KioskService = ReturnType<typeof createKioskService>;
 

@@ -35,7 +35,9 @@ export function KeypadScreen({
   // A camera that opened only after the sixth digit would photograph an empty doorway.
   useEffect(() => {
     const opening = kiosk.camera.openCamera();
-    return () => void opening.then(capture => capture?.release());
+    return () => {
+      void opening.then(capture => capture?.release());
+    };
   }, [kiosk]);
 
   function showResult({ outcome, openDurationMs }: CodeEntryResult) {

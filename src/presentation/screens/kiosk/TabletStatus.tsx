@@ -29,8 +29,8 @@ export function TabletStatus() {
     return (
       <StatusRow
         icon={icon}
-        title={t(`kiosk.paused.${name}`)}
-        value={t(isAllowed ? 'kiosk.paused.allowed' : 'kiosk.paused.denied')}
+        title={t(`kiosk.status.${name}`)}
+        value={t(isAllowed ? 'kiosk.status.allowed' : 'kiosk.status.denied')}
         isHealthy={isAllowed}
         onOpenSettings={
           isAllowed ? undefined : () => platform.permissions.openSettings(name)
@@ -43,8 +43,8 @@ export function TabletStatus() {
     <View style={[panelStyles.panel, styles.panel]}>
       <StatusRow
         icon={isOffline ? 'wifi-off' : 'wifi'}
-        title={t('kiosk.paused.connection')}
-        value={t(isOffline ? 'kiosk.paused.offline' : 'kiosk.paused.online')}
+        title={t('kiosk.status.connection')}
+        value={t(isOffline ? 'kiosk.status.offline' : 'kiosk.status.online')}
         isHealthy={!isOffline}
       />
       {report && renderPermission('camera', 'videocam', report.cameraAllowed)}

@@ -28,5 +28,5 @@ export function useInactivity() {
     };
   }, [activity, backgroundTimer]);
 
-  return { isInactive, recordActivity: () => void activity.emit() };
+  return { isInactive, recordActivity: activity.emit };
 }

@@ -10,7 +10,7 @@ interface StatusProps {
   dotColor?: ColorName;
 }
 
-function describeOutage(t: TFunction, lastSeenAt: string | null) {
+export function describeOutage(t: TFunction, lastSeenAt: string | null) {
   if (lastSeenAt === null) {
     return t('manager.entryPoints.status.neverConnected');
   }

@@ -1,84 +1,84 @@
+import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  BackHeader,
-  Confirmation,
-  EmptyState,
-  OfflineBanner,
-  QueryPlaceholder,
-  Screen,
-} from '../../../components';
-import { useLastVisibleValue } from '../../../hooks/useLastVisibleValue';
+import { ListGroup, ListRow, SectionHeader } from '../../../components';
 import type { RootScreenProps } from '../../../navigation/rootStack';
-import { useToast } from '../../../providers/ToastProvider';
-import { KioskActions } from './KioskActions';
+import { DeleteConfirmation } from '../DeleteConfirmation';
+import { DetailScreen, useDetailItem } from '../DetailScreen';
+import { FormSheet } from '../FormSheet';
+import { ChangePinForm, RenameKioskForm } from './KioskForms';
 import { KioskStatusSection } from './KioskStatusSection';
-import { useKioskMutation, useKiosks } from './useKiosks';
+import { useKioskConsole } from './useKioskConsole';
 
-export function KioskDetailScreen({
-  navigation,
-  route,
-}: RootScreenProps<'KioskDetail'>) {
-  const { kioskId } = route.params;
+export function KioskDetailScreen({ route }: RootScreenProps<'KioskDetail'>) {
   const { t } = useTranslation();
-  const showToast = useToast();
-  const query = useKiosks();
-  const [isConfirmingUnpair, setIsConfirmingUnpair] = useState(false);
-  const unpairing = useKioskMutation(
-    (service, buildingId) => service.unpairKiosk(buildingId, kioskId),
-    () => {
-      setIsConfirmingUnpair(false);
-      showToast(t('kioskManager.unpair.done'), 'success');
-      navigation.goBack();
-    },
+  const { kiosksQuery, unpairKiosk } = useKioskConsole();
+  const { data: kiosks } = useQuery(kiosksQuery);
+  const kiosk = useDetailItem(
+    kiosks?.find(({ id }) => id === route.params.kioskId),
   );
-  // The kiosk leaves the list before this screen has finished closing.
-  const kiosk = useLastVisibleValue(
-    query.data?.find(({ id }) => id === kioskId),
-    !unpairing.isPending && !unpairing.isSuccess,
+  const [dialog, setDialog] = useState<'rename' | 'pin' | 'unpair' | null>(
+    null,
   );
+  const closeDialog = () => setDialog(null);
 
-  function requestUnpair() {
-    unpairing.reset();
-    setIsConfirmingUnpair(true);
+  if (!kiosk) {
+    return null;
   }
-
   return (
-    <Screen
-      header={
-        <BackHeader
-          title={t('kioskManager.kiosk')}
-          onBack={navigation.goBack}
-        />
-      }
+    <DetailScreen
+      headerTitle={t('kioskManager.kiosk')}
+      icon="tablet-mac"
+      title={kiosk.name}
+      subtitle={t('kioskManager.opens', { entryPoint: kiosk.entryPointName })}
     >
-      <OfflineBanner updatedAtMs={query.dataUpdatedAt} />
-      {!query.data && <QueryPlaceholder query={query} />}
-      {query.data && !kiosk && (
-        <EmptyState
-          icon="link-off"
-          title={t('kiosk.pairing.unpaired.title')}
-          message={t('kioskManager.unpair.pairAgain')}
+      <KioskStatusSection kiosk={kiosk} />
+      <SectionHeader title={t('kioskManager.manage')} />
+      <ListGroup>
+        <ListRow
+          icon="edit"
+          title={t('kioskManager.rename.title')}
+          hasChevron
+          onPress={() => setDialog('rename')}
         />
-      )}
-      {kiosk && (
-        <>
-          <KioskStatusSection kiosk={kiosk} />
-          <KioskActions kiosk={kiosk} onUnpair={requestUnpair} />
-          <Confirmation
-            isVisible={isConfirmingUnpair}
-            icon="link-off"
-            title={t('kioskManager.unpair.title', { name: kiosk.name })}
-            message={t('kioskManager.unpair.message')}
-            confirmLabel={t('kiosk.paused.unpair.confirm')}
-            isDestructive
-            isLoading={unpairing.isPending}
-            error={unpairing.errorMessage}
-            onConfirm={unpairing.mutate}
-            onCancel={() => setIsConfirmingUnpair(false)}
-          />
-        </>
-      )}
-    </Screen>
+        <ListRow
+          icon="password"
+          title={t('kioskManager.pin.change')}
+          hasChevron
+          onPress={() => setDialog('pin')}
+        />
+        <ListRow
+          icon="link-off"
+          iconTone="error"
+          title={t('kioskManager.unpair.label')}
+          onPress={() => setDialog('unpair')}
+        />
+      </ListGroup>
+
+      <FormSheet
+        isVisible={dialog === 'rename'}
+        title={t('kioskManager.rename.title')}
+        onClose={closeDialog}
+      >
+        <RenameKioskForm kiosk={kiosk} onSaved={closeDialog} />
+      </FormSheet>
+      <FormSheet
+        isVisible={dialog === 'pin'}
+        title={t('kioskManager.pin.change')}
+        onClose={closeDialog}
+      >
+        <ChangePinForm kiosk={kiosk} onSaved={closeDialog} />
+      </FormSheet>
+      <DeleteConfirmation
+        isVisible={dialog === 'unpair'}
+        icon="link-off"
+        title={t('kioskManager.unpair.title', { name: kiosk.name })}
+        message={t('kioskManager.unpair.message')}
+        confirmLabel={t('kiosk.paused.unpair.confirm')}
+        successMessage={t('kioskManager.unpair.done')}
+        deleteItem={() => unpairKiosk(kiosk.id)}
+        onClose={closeDialog}
+      />
+    </DetailScreen>
   );
 }

@@ -28,21 +28,22 @@ interface KioskRowProps {
 
 export function KioskRow({ kiosk, position, onPress }: KioskRowProps) {
   const { t } = useTranslation();
-  const { isOnline, keypadLockSeconds, connectionLabel, lastSeenLabel } =
+  const { isOnline, keypadLockSeconds, connectionLabel } =
     useKioskStatus(kiosk);
   const problem = findProblem(kiosk, keypadLockSeconds > 0);
   const onlineDetail = problem
     ? t(`kioskManager.problem.${problem}`)
     : kiosk.entryPointName;
-  const onlineTone = problem ? 'warning' : 'primary';
 
   return (
     <ListRow
       title={kiosk.name}
-      subtitle={`${connectionLabel} · ${lastSeenLabel ?? onlineDetail}`}
+      subtitle={
+        isOnline ? `${connectionLabel} · ${onlineDetail}` : connectionLabel
+      }
       dotColor={isOnline ? 'online' : 'offline'}
       icon="tablet-mac"
-      iconTone={isOnline ? onlineTone : 'neutral'}
+      iconTone={isOnline && !problem ? 'primary' : 'warning'}
       hasChevron
       position={position}
       onPress={onPress}

@@ -1,74 +1,29 @@
+import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ManagedKiosk } from '../../../../domain/api';
-import {
-  AppText,
-  Banner,
-  FieldError,
-  ListGroup,
-  ListRow,
-  StatusChip,
-} from '../../../components';
+import { Banner, ListGroup, ListRow, StatusChip } from '../../../components';
 import { SPACING, type IconName } from '../../../constants';
 import { formatDuration } from '../../../i18n/dateFormatter';
 import { useToast } from '../../../providers/ToastProvider';
-import { useKioskMutation } from './useKiosks';
+import { useErrorToast } from '../useErrorToast';
+import { useKioskConsole } from './useKioskConsole';
 import { useKioskStatus } from './useKioskStatus';
 
 export function KioskStatusSection({ kiosk }: { kiosk: ManagedKiosk }) {
   const { t } = useTranslation();
   const showToast = useToast();
-  const { isOnline, keypadLockSeconds, connectionLabel, lastSeenLabel } =
+  const { clearKeypadLock } = useKioskConsole();
+  const { isOnline, keypadLockSeconds, connectionLabel } =
     useKioskStatus(kiosk);
-  const clearing = useKioskMutation(
-    (service, buildingId) => service.clearKeypadLock(buildingId, kiosk.id),
-    () => showToast(t('kioskManager.keypadLock.cleared'), 'success'),
-  );
-
-  function renderPermission(
-    name: 'camera' | 'microphone',
-    icon: IconName,
-    isAllowed: boolean | null,
-  ) {
-    return (
-      isAllowed !== null && (
-        <ListRow
-          icon={icon}
-          iconTone={isAllowed ? 'primary' : 'warning'}
-          title={t(`kiosk.paused.${name}`)}
-          subtitle={isAllowed ? undefined : t('kioskManager.permissionHint')}
-          trailing={
-            <StatusChip
-              label={t(
-                isAllowed ? 'kiosk.paused.allowed' : 'kiosk.paused.denied',
-              )}
-              tone={isAllowed ? 'success' : 'warning'}
-            />
-          }
-        />
-      )
-    );
-  }
+  const clearing = useMutation({
+    mutationFn: clearKeypadLock,
+    onSuccess: () => showToast(t('kioskManager.keypadLock.cleared'), 'success'),
+    onError: useErrorToast(),
+  });
 
   return (
     <View style={styles.section}>
-      <View style={styles.titleLine}>
-        <AppText role="heading" variant="title" style={styles.title}>
-          {kiosk.name}
-        </AppText>
-        <StatusChip
-          label={connectionLabel}
-          tone={isOnline ? 'success' : 'neutral'}
-        />
-      </View>
-      {lastSeenLabel && (
-        <Banner
-          tone="warning"
-          icon="wifi-off"
-          title={lastSeenLabel}
-          message={t('kioskManager.offlineHint')}
-        />
-      )}
       {keypadLockSeconds > 0 && (
         <Banner
           tone="warning"
@@ -79,16 +34,18 @@ export function KioskStatusSection({ kiosk }: { kiosk: ManagedKiosk }) {
           })}
           action={{
             label: t('kioskManager.keypadLock.clear'),
-            onPress: () => clearing.mutate(),
+            onPress: () => clearing.mutate(kiosk.id),
           }}
         />
       )}
-      <FieldError message={clearing.errorMessage} />
       <ListGroup>
         <ListRow
-          icon="meeting-room"
-          title={t('kioskManager.entryPoint')}
-          subtitle={kiosk.entryPointName}
+          icon={isOnline ? 'wifi' : 'wifi-off'}
+          iconTone={isOnline ? 'success' : 'warning'}
+          title={connectionLabel}
+          subtitle={t(
+            isOnline ? 'kioskManager.onlineHint' : 'kioskManager.offlineHint',
+          )}
         />
         {kiosk.lockState && (
           <ListRow
@@ -98,20 +55,49 @@ export function KioskStatusSection({ kiosk }: { kiosk: ManagedKiosk }) {
             subtitle={t(`kioskManager.lockState.${kiosk.lockState}.message`)}
           />
         )}
-        {renderPermission('camera', 'videocam', kiosk.cameraAllowed)}
-        {renderPermission('microphone', 'mic', kiosk.microphoneAllowed)}
+        {kiosk.cameraAllowed !== null && (
+          <PermissionRow
+            name="camera"
+            icon="videocam"
+            isAllowed={kiosk.cameraAllowed}
+          />
+        )}
+        {kiosk.microphoneAllowed !== null && (
+          <PermissionRow
+            name="microphone"
+            icon="mic"
+            isAllowed={kiosk.microphoneAllowed}
+          />
+        )}
       </ListGroup>
     </View>
   );
 }
 
+interface PermissionRowProps {
+  name: 'camera' | 'microphone';
+  icon: IconName;
+  isAllowed: boolean;
+}
+
+function PermissionRow({ name, icon, isAllowed }: PermissionRowProps) {
+  const { t } = useTranslation();
+  return isAllowed ? (
+    <ListRow
+      icon={icon}
+      title={t(`kiosk.status.${name}`)}
+      trailing={<StatusChip label={t('kiosk.status.allowed')} tone="success" />}
+    />
+  ) : (
+    <ListRow
+      icon={icon}
+      iconTone="warning"
+      title={t(`kioskManager.problem.${name}Off`)}
+      subtitle={t('kioskManager.permissionHint')}
+    />
+  );
+}
+
 const styles = StyleSheet.create({
   section: { gap: SPACING.md },
-  titleLine: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    padding: SPACING.xs,
-  },
-  title: { flex: 1 },
 });

@@ -1,42 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  EmptyState,
-  LargeHeader,
-  OfflineBanner,
-  PagedList,
-  Screen,
-} from '../../../components';
-import { useIsOffline } from '../../../hooks/useIsOffline';
+import { EmptyState, OfflineBanner, PagedList } from '../../../components';
+import { ManagerTab } from '../ManagerTab';
+import { ServerButton } from '../ServerButton';
 import { KioskRow } from './KioskRow';
-import { useKiosks } from './useKiosks';
+import { useKioskConsole } from './useKioskConsole';
 
 export function KiosksScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isOffline = useIsOffline();
-  const query = useKiosks();
-  const pairButtonProps = {
-    icon: 'add',
-    isDisabled: isOffline,
-    onPress: () => navigation.navigate('PairKiosk'),
-  } as const;
+  const query = useQuery(useKioskConsole().kiosksQuery);
+  const openPairing = () => navigation.navigate('PairKiosk');
 
   return (
-    <Screen
-      hasTopInset={false}
-      isScrollable={false}
-      header={
-        <LargeHeader
-          title={t('kioskManager.title')}
-          action={
-            <Button
-              label={t('kioskManager.pair')}
-              size="compact"
-              {...pairButtonProps}
-            />
-          }
+    <ManagerTab
+      title={t('kioskManager.title')}
+      action={
+        <ServerButton
+          label={t('kioskManager.pair')}
+          icon="add"
+          size="compact"
+          onPress={openPairing}
         />
       }
     >
@@ -59,14 +44,15 @@ export function KiosksScreen() {
             title={t('kioskManager.empty.title')}
             message={t('kioskManager.empty.message')}
             action={
-              <Button
+              <ServerButton
                 label={t('kioskManager.pairing.title')}
-                {...pairButtonProps}
+                icon="add"
+                onPress={openPairing}
               />
             }
           />
         }
       />
-    </Screen>
+    </ManagerTab>
   );
 }

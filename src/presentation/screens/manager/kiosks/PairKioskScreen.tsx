@@ -66,7 +66,9 @@ export function PairKioskScreen({ navigation }: RootScreenProps<'PairKiosk'>) {
             action={
               <Button
                 label={t('kioskManager.pairing.noEntryPoints.action')}
-                onPress={() => navigation.popTo('Manager')}
+                onPress={() =>
+                  navigation.popTo('Manager', { screen: 'EntryPoints' })
+                }
               />
             }
           />
@@ -98,5 +100,5 @@ export function PairKioskScreen({ navigation }: RootScreenProps<'PairKiosk'>) {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.xl },
+  content: { gap: SPACING.lg },
 });

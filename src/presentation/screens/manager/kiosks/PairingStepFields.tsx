@@ -1,8 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import type { EntryPointSummary } from '../../../../domain/api';
-import { DigitCodeField, Field, OptionList } from '../../../components';
+import { Field, OptionList } from '../../../components';
 import { ENTRY_POINT_ICONS } from '../../../constants';
-import { KioskNameField, KioskPinField } from './KioskFields';
+import { FieldHint } from '../FieldHint';
+import { FormTextField } from '../FormTextField';
+import { DigitsField } from './DigitsField';
+import { MAX_NAME_LENGTH } from './kioskSchemas';
 import type { PairingForm } from './usePairingForm';
 
 interface PairingStepFieldsProps {
@@ -15,26 +18,20 @@ export function PairingStepFields({
   entryPoints,
 }: PairingStepFieldsProps) {
   const { t } = useTranslation();
-  const { code, entryPointId, name, pin } = form.controllers;
+  const { code, entryPointId, pin } = form.controllers;
 
   switch (form.step) {
-    case 'code': {
-      const error = code.fieldState.invalid
-        ? t('kioskManager.digitsRequired')
-        : form.requestError;
+    case 'code':
       return (
-        <Field label={t('kioskManager.pairing.codeLabel')} error={error}>
-          <DigitCodeField
-            label={t('kioskManager.pairing.codeLabel')}
-            value={code.field.value}
-            hasError={Boolean(error)}
-            autoComplete="off"
-            autoFocus
-            onChangeText={form.changeCode}
-          />
-        </Field>
+        <DigitsField
+          label={t('kioskManager.pairing.codeLabel')}
+          value={code.field.value}
+          isIncomplete={code.fieldState.invalid}
+          requestError={form.requestError}
+          autoFocus
+          onChangeText={form.changeCode}
+        />
       );
-    }
     case 'entryPoint':
       return (
         <>
@@ -61,17 +58,31 @@ export function PairingStepFields({
             />
           </Field>
           {entryPointId.field.value !== '' && (
-            <KioskNameField {...name} onSubmit={form.submitStep} />
+            <>
+              <FormTextField
+                control={form.control}
+                name="name"
+                label={t('kioskManager.name.label')}
+                invalidMessage={t('kioskManager.name.required')}
+                maxLength={MAX_NAME_LENGTH}
+                enterKeyHint="next"
+                onSubmitEditing={form.submitStep}
+              />
+              <FieldHint text={t('kioskManager.name.hint')} />
+            </>
           )}
         </>
       );
     case 'pin':
       return (
-        <KioskPinField
-          {...pin}
+        <DigitsField
+          label={t('kiosk.pin.title')}
+          value={pin.field.value}
+          isIncomplete={pin.fieldState.invalid}
           requestError={form.requestError}
           autoFocus
-          onSubmit={form.submitStep}
+          onChangeText={pin.field.onChange}
+          onSubmitEditing={form.submitStep}
         />
       );
   }

@@ -46,7 +46,11 @@ export function PairingStepHeader({ step }: { step: PairingStep }) {
 
 const createStyles = (colors: ThemeColors) =>
   StyleSheet.create({
-    header: { gap: SPACING.sm, paddingHorizontal: SPACING.xs },
+    header: {
+      gap: SPACING.sm,
+      marginBottom: SPACING.sm,
+      paddingHorizontal: SPACING.xs,
+    },
     progress: {
       flexDirection: 'row',
       gap: SPACING.sm,

@@ -1,11 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import type { EntryPointSummary } from '../../../../domain/api';
 import { hasErrorCode } from '../../../../domain/apiError';
 import { DIGIT_CODE_LENGTH } from '../../../../domain/digitCode';
-import { pairingFormSchema, type PairingFormValues } from './kioskForms';
-import { useKioskMutation } from './useKiosks';
+import { useErrorMessage } from '../../../hooks/useErrorMessage';
+import { pairingFormSchema } from './kioskSchemas';
+import { useKioskConsole } from './useKioskConsole';
 
 export const PAIRING_STEPS = ['code', 'entryPoint', 'pin'] as const;
 export type PairingStep = (typeof PAIRING_STEPS)[number];
@@ -15,6 +17,8 @@ const EMPTY_VALUES = { pairingCode: '', entryPointId: '', name: '', pin: '' };
 
 /** One form across three steps, so going back or retyping an expired code loses nothing. */
 export function usePairingForm() {
+  const { checkPairingCode, pairKiosk } = useKioskConsole();
+  const getErrorMessage = useErrorMessage();
   const [step, setStep] = useState<PairingStep>('code');
   const { control, clearErrors, handleSubmit, setValue, trigger } = useForm({
     resolver: zodResolver(pairingFormSchema),
@@ -25,15 +29,16 @@ export function usePairingForm() {
   const entryPointId = useController({ control, rules, name: 'entryPointId' });
   const name = useController({ control, rules, name: 'name' });
   const pin = useController({ control, rules, name: 'pin' });
-  const codeCheck = useKioskMutation(
-    (service, buildingId, pairingCode: string) =>
-      service.checkPairingCode(buildingId, pairingCode),
-    () => setStep('entryPoint'),
-  );
-  const pairing = useKioskMutation(
-    (service, buildingId, values: PairingFormValues) =>
-      service.pairKiosk(buildingId, values),
-  );
+  const codeCheck = useMutation({
+    mutationFn: checkPairingCode,
+    onSuccess: () => setStep('entryPoint'),
+  });
+  const pairing = useMutation({
+    mutationFn: pairKiosk,
+    onError: returnToExpiredCode,
+  });
+  const requestError = codeCheck.error ?? pairing.error;
+  const isPending = codeCheck.isPending || pairing.isPending;
 
   function changeCode(pairingCode: string) {
     code.field.onChange(pairingCode);
@@ -54,7 +59,7 @@ export function usePairingForm() {
     entryPointId.field.onChange(id);
   }
 
-  function returnToExpiredCode(error: unknown) {
+  function returnToExpiredCode(error: Error) {
     if (hasErrorCode(error, 'pairing_code_invalid')) {
       setStep('code');
     }
@@ -67,19 +72,18 @@ export function usePairingForm() {
     if (step === 'entryPoint' && (await trigger(['entryPointId', 'name']))) {
       setStep('pin');
     }
-    if (step === 'pin') {
-      await handleSubmit(values =>
-        pairing.mutate(values, { onError: returnToExpiredCode }),
-      )();
+    if (step === 'pin' && !isPending) {
+      await handleSubmit(values => pairing.mutate(values))();
     }
   }
 
   return {
     step,
     setStep,
-    controllers: { code, entryPointId, name, pin },
-    requestError: codeCheck.errorMessage ?? pairing.errorMessage,
-    isPending: codeCheck.isPending || pairing.isPending,
+    control,
+    controllers: { code, entryPointId, pin },
+    requestError: requestError && getErrorMessage(requestError),
+    isPending,
     pairedKiosk: pairing.data,
     changeCode,
     selectEntryPoint,
