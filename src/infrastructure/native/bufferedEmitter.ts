@@ -1,3 +1,4 @@
+import { createEmitter } from '../../domain/emitter';
 import type { Unsubscribe } from '../../domain/platform/subscription';
 
 export interface BufferedEmitter<Event> {
@@ -7,20 +8,19 @@ export interface BufferedEmitter<Event> {
 
 /** Holds events until the first subscription, so that the one that launched the app is not lost. */
 export function createBufferedEmitter<Event>(): BufferedEmitter<Event> {
-  const handlers = new Set<(event: Event) => void>();
+  const emitter = createEmitter<Event>();
   const pendingEvents: Event[] = [];
 
   return {
     emit(event) {
-      if (handlers.size === 0) {
+      const handlerCount = emitter.emit(event).length;
+      if (handlerCount === 0) {
         pendingEvents.push(event);
       }
-      handlers.forEach(handler => handler(event));
     },
     subscribe(handler) {
-      handlers.add(handler);
       pendingEvents.splice(0).forEach(event => handler(event));
-      return () => handlers.delete(handler);
+      return emitter.subscribe(handler);
     },
   };
 }

@@ -11,6 +11,8 @@ import { CallOverlay } from '../screens/calls/CallOverlay';
 import { useHasCall } from '../screens/calls/useHasCall';
 import { KioskApp } from '../screens/kiosk/KioskApp';
 import { PermissionOnboardingGate } from '../screens/settings/notifications/PermissionOnboardingGate';
+import { TestRingOverlay } from '../screens/settings/notifications/TestRingOverlay';
+import { useIsTestRinging } from '../screens/settings/notifications/useTestRing';
 import { AppErrorBoundary } from './AppErrorBoundary';
 import { MainNavigator } from './MainNavigator';
 
@@ -50,7 +52,8 @@ function CurrentMode() {
 
 /** The call is outside the gates and their error boundary, so no other screen can keep it from showing. */
 function SignedInApp() {
-  const hasCall = useHasCall();
+  const isTestRinging = useIsTestRinging();
+  const hasCall = useHasCall() || isTestRinging;
   return (
     <>
       <View aria-hidden={hasCall} style={styles.fill}>
@@ -64,6 +67,7 @@ function SignedInApp() {
           </AppErrorBoundary>
         </AreConfirmationsHiddenContext>
       </View>
+      {isTestRinging && <TestRingOverlay />}
       <CallOverlay />
     </>
   );

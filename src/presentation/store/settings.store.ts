@@ -8,6 +8,8 @@ export interface SettingsState {
   selectedBuildingId: string | null;
   /** The entry point on Home's large card, by building id. */
   featuredEntryPointIds: Record<string, string>;
+  /** Whether the permissions have been explained since sign-in. */
+  hasOnboarded: boolean;
 }
 
 export type SettingsStore = ReturnType<typeof createSettingsStore>;
@@ -17,6 +19,7 @@ export const DEFAULT_SETTINGS: SettingsState = {
   theme: 'system',
   selectedBuildingId: null,
   featuredEntryPointIds: {},
+  hasOnboarded: false,
 };
 
 export function createSettingsStore(storage: KeyValueStorage) {
