@@ -39,7 +39,7 @@ function openPressedNotifications({ navigation, platform, session }: Core) {
     }
     session.selectBuilding(buildingId);
     if (alertId) {
-      navigation.navigate('AlertDetail', { alertId });
+      navigation.navigate('AlertDetail', { buildingId, alertId });
     } else {
       navigation.navigate('Tabs', { screen: 'Alerts' });
     }

@@ -72,9 +72,9 @@ export function createTestRingStore(
           callId,
           title: t('notifications.test.title'),
           body: t('notifications.test.message'),
-          answerLabel: t('calls.answer'),
-          declineLabel: t('calls.decline'),
-          endLabel: t('calls.end'),
+          answerLabel: t('calls.actions.answer'),
+          declineLabel: t('calls.actions.decline'),
+          endLabel: t('calls.actions.end'),
           timeoutMs: RING_DURATION_MS,
         });
       },
