@@ -3,6 +3,7 @@ import { createApp } from '../../App';
 import { createTokenStorage } from '../../src/data/tokenStorage';
 import type { Profile } from '../../src/domain/api';
 import { buildProfile, TOKENS } from '../factories/account';
+import { buildRegisteredDevice } from '../factories/devices';
 import { buildEntryPoint } from '../factories/home';
 import { createFakePlatform, type FakePlatform } from '../fakes/platform';
 import { type FakeServer, startFakeServer } from '../fakes/server';
@@ -43,6 +44,7 @@ export async function startApp({
   const server = await startFakeServer();
   const platform = createFakePlatform(server.url);
   server.stub('GET /me', me);
+  server.stub('PUT /me/device', buildRegisteredDevice());
   server.stub('GET /buildings/:id/entry-points', [buildEntryPoint()]);
   server.stub('GET /buildings/:id/feed', []);
   if (isSignedIn) {
