@@ -35,7 +35,7 @@ test('a forced door notifies a manager in the background, and the press opens it
   const [notification] = await listNotifications();
   await setDeviceState(phone, {
     isForeground: true,
-    pressedNotification: notification,
+    pressedNotification: notification?.target,
   });
 
   await expect(

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { buildRegisteredDevice } from '../factories/devices';
-import { pressButton, renderSettings } from './renderSettings';
+import { pressButton } from '../support/interactions';
+import { renderSettings } from './renderSettings';
 
 const callId = 'test-call';
 

@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { pressButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
-import { pressButton } from './renderSettings';
 
 function renderWithStatuses(statuses: object) {
   return renderApp({

@@ -5,8 +5,9 @@ import {
   waitFor,
 } from '@testing-library/react-native';
 import { buildRegisteredDevice } from '../factories/devices';
+import { pressButton } from '../support/interactions';
 import type { TestApp } from '../support/renderApp';
-import { pressButton, renderSettings } from './renderSettings';
+import { renderSettings } from './renderSettings';
 
 const UPDATE_ROUTE = 'PATCH /me/device/preferences';
 const NIGHT = { start: '22:00', end: '07:00' };

@@ -1,10 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { renderApp, type AppOptions } from '../support/renderApp';
 
-export async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 export async function renderSettings(arrange?: AppOptions['arrange']) {
   const app = await renderApp({ arrange });
   await userEvent.press(await screen.findByRole('tab', { name: 'Settings' }));
