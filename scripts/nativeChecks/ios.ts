@@ -67,6 +67,10 @@ test('iOS: calls have their background modes', () => {
   assert.deepEqual(infoPlist.UIBackgroundModes, ['audio', 'voip']);
 });
 
+test('iOS: the app adopts the scene life cycle that the iOS 27 SDK requires', () => {
+  assert.ok('UIApplicationSceneManifest' in infoPlist);
+});
+
 test('iOS: the app is entitled to receive pushes', () => {
   assert.ok('aps-environment' in readPropertyList('Perron.entitlements'));
 });
