@@ -42,7 +42,7 @@ test('the phone is ready once the battery exemption is granted', async () => {
   });
   await pressButton(/This phone may miss calls/);
 
-  await pressButton('Allow, Battery optimization is on');
+  await pressButton('Allow, Background activity is limited');
 
   expect(
     await screen.findByRole('heading', {
@@ -88,6 +88,18 @@ describe('a test call', () => {
 
     expect(platform.callAlert.reportEnded).toHaveBeenCalledWith(callId);
     expect(await screen.findByText('The test call arrived')).toBeOnTheScreen();
+  });
+
+  test('rings on a push that launched the app', async () => {
+    const { platform } = await renderSettings();
+
+    act(() => {
+      platform.pushGateway.deliverMessage({ type: 'test_ring', callId });
+    });
+
+    expect(
+      screen.getByRole('heading', { name: 'Test call' }),
+    ).toBeOnTheScreen();
   });
 
   test('stops ringing by itself', async () => {

@@ -27,10 +27,10 @@ async def send_call_push(context: AppContext, job: SendCallPushJob) -> None:
     """Reads the call on every attempt, so retries stop as soon as it no longer rings."""
     async with context.open_read_session() as session:
         call = await session.get(Call, job.call_id)
-    if call is None or call.state is not CallState.RINGING:
+    if call is None or call.get_state_at(context.clock.get_time()) is not CallState.RINGING:
         return
     recipient = await _find_recipient(context, job.device_id)
-    if recipient is None or call.deadline_at <= context.clock.get_time():
+    if recipient is None:
         return
     caller_name = texts.CALLER_NAME.get_text(recipient.language)
     payload = _build_ring_payload("call", call.id, caller_name, call.deadline_at)

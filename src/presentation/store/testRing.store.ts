@@ -6,8 +6,9 @@ import type { DevicesService } from '../../infrastructure/services/devices.servi
 
 const DELIVERY_TIMEOUT_MS = 15_000;
 const RING_DURATION_MS = 20_000;
+const RESULT_STATUSES = ['delivered', 'timedOut', 'refused'];
 
-export type TestRing =
+type TestRing =
   | { status: 'idle' | 'requesting' | 'waiting' | 'delivered' | 'timedOut' }
   | { status: 'ringing'; callId: string }
   | { status: 'refused'; error: unknown };
@@ -18,6 +19,8 @@ interface TestRingState {
   startRinging(callId: string): void;
   finishTest(): void;
   cancelTest(): void;
+  /** Forgets a finished test, and leaves one that is in progress running. */
+  clearResult(): void;
 }
 
 export function createTestRingStore(
@@ -80,6 +83,11 @@ export function createTestRingStore(
       },
       finishTest: () => setTestRing({ status: 'delivered' }),
       cancelTest: () => setTestRing({ status: 'idle' }),
+      clearResult() {
+        if (RESULT_STATUSES.includes(get().testRing.status)) {
+          setTestRing({ status: 'idle' });
+        }
+      },
     };
   });
 }

@@ -1,7 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Banner } from '../../../components';
-import { SPACING } from '../../../constants';
 import { usePermissions } from './usePermissions';
 
 export function NotificationsDeniedBanner() {
@@ -21,11 +19,6 @@ export function NotificationsDeniedBanner() {
         label: t('notifications.turnOn'),
         onPress: () => changePermission('notifications'),
       }}
-      style={styles.banner}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  banner: { marginBottom: SPACING.md },
-});

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button } from '../../../components';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
@@ -33,10 +34,11 @@ function useBannerProps() {
 
 export function TestRingControls() {
   const { t } = useTranslation();
-  const { requestTest, isPending } = useTestRing();
+  const { requestTest, clearResult, isPending } = useTestRing();
   const isOffline = useIsOffline();
   const bannerProps = useBannerProps();
   useAnnouncement(bannerProps?.title);
+  useEffect(() => clearResult, [clearResult]);
 
   return (
     <>
