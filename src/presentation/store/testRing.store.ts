@@ -75,9 +75,9 @@ export function createTestRingStore(
           callId,
           title: t('notifications.test.title'),
           body: t('notifications.test.message'),
-          answerLabel: t('calls.actions.answer'),
-          declineLabel: t('calls.actions.decline'),
-          endLabel: t('calls.actions.end'),
+          answerLabel: t('notifications.test.answer'),
+          declineLabel: t('notifications.test.end'),
+          endLabel: t('notifications.test.end'),
           timeoutMs: RING_DURATION_MS,
         });
       },
