@@ -65,7 +65,7 @@ export function DeviceFrame({
           <iframe
             title={title}
             src={createDeviceUrl(options)}
-            style={{ width, height, scale }}
+            style={{ width, height, transform: `scale(${scale})` }}
             onLoad={event =>
               setSimulator(event.currentTarget.contentWindow?.deviceSimulator)
             }

@@ -38,7 +38,9 @@
 .screen {
   position: relative;
   overflow: clip;
-  clip-path: inset(0 round var(--screen-radius));
+  border-radius: var(--screen-radius);
+  /* Without a mask, Chromium's software renderer draws a scaled frame past the rounded corners. */
+  mask-image: linear-gradient(#000, #000);
   background: var(--background);
 
   iframe {

@@ -110,11 +110,11 @@ h2 {
   color: var(--primary);
 }
 
-/* The phone columns are as wide as the window's height allows. */
+/* The columns are as wide as the window's height allows. */
 main {
   display: grid;
   grid-template-columns:
-    minmax(560px, 78vh)
+    minmax(560px, min((100vh - 400px) * 1024 / 700, 840px))
     repeat(2, clamp(300px, (100vh - 128px) * 390 / 844, 406px));
   justify-content: safe center;
   gap: 20px;

@@ -13,6 +13,7 @@ DEVELOPMENT_DEFAULTS: dict[str, Any] = {
     "database_url": "postgresql://127.0.0.1:5432/perron_dev",
     "redis_url": "redis://127.0.0.1:6379/0",
     "redis_key_prefix": "perron-dev",
+    "log_level": "warning",
     "smtp_host": "127.0.0.1",
     "smtp_port": 1025,
     "smtp_security": "none",
