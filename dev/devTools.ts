@@ -53,11 +53,27 @@ export function createDevTools(origin: string) {
     return (await http.put<string | null>(path)).data;
   }
 
+  /** Enrols a simulated controller, and resolves when it is online. */
+  async function connectDoor(
+    entryPoint: EntryPointFixture,
+    thresholds?: DoorThresholds,
+  ) {
+    const { id, name } = entryPoint;
+    const credential = await enrolController(entryPoint);
+    if (credential) {
+      await doors.addDoor(id, { ...thresholds, name, credential });
+    }
+  }
+
+  async function applySeed() {
+    return (await http.put<Seed>('/seed')).data;
+  }
+
   return {
     doors,
     enrolController,
-
-    applySeed: async () => (await http.put<Seed>('/seed')).data,
+    connectDoor,
+    applySeed,
 
     createBuilding: async (input: BuildingInput) =>
       (await http.post<BuildingFixture>('/buildings', input)).data,
@@ -65,15 +81,11 @@ export function createDevTools(origin: string) {
     createSession: async (request: SessionRequest) =>
       (await http.post<TokenPair>('/sessions', request)).data,
 
-    /** Enrols a simulated controller, and resolves when it is online. */
-    async connectDoor(
-      entryPoint: EntryPointFixture,
-      thresholds?: DoorThresholds,
-    ) {
-      const { id, name } = entryPoint;
-      const credential = await enrolController(entryPoint);
-      if (credential) {
-        await doors.addDoor(id, { ...thresholds, name, credential });
+    async startSeedBuilding() {
+      const { building } = await applySeed();
+      // In sequence, because the door panel lists doors in the order of their addition.
+      for (const entryPoint of building.entryPoints) {
+        await connectDoor(entryPoint);
       }
     },
 

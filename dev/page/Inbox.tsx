@@ -28,7 +28,8 @@ export function Inbox() {
         <small>
           {format(email.receivedAt, 'h:mm')} · {email.recipient}
         </small>
-        {email.code ? <code>{email.code}</code> : email.subject}
+        {email.code && <code>{email.code}</code>}
+        {email.subject.replace(email.code ?? '', '')}
       </summary>
       <p>{email.text}</p>
     </details>

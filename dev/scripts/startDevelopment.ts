@@ -1,3 +1,5 @@
+import { mkdirSync } from 'node:fs';
+import { PassThrough } from 'node:stream';
 import { concurrently } from 'concurrently';
 import getPort from 'get-port';
 import { PREVIEW_PATH } from '../browser/deviceOptions';
@@ -18,12 +20,12 @@ async function checkPorts(ports: Ports) {
   }
 }
 
-async function seedBuilding(origin: string) {
-  const devTools = createDevTools(origin);
-  const { building } = await devTools.applySeed();
-  for (const entryPoint of building.entryPoints) {
-    await devTools.connectDoor(entryPoint);
-  }
+/** Ctrl-C reaches each service twice, from the terminal and from concurrently, and uvicorn answers with a traceback. */
+function createOutputUntilInterrupt() {
+  const output = new PassThrough();
+  output.pipe(process.stdout);
+  process.once('SIGINT', () => output.unpipe().resume());
+  return output;
 }
 
 async function startDevelopment() {
@@ -32,13 +34,19 @@ async function startDevelopment() {
   await checkPorts(ports);
   runStorageCommand('prepare-storage');
 
+  mkdirSync('build', { recursive: true });
   const metroCommand = {
     name: 'metro',
-    command: `react-native start --host ${HOST} --port ${ports.METRO_PORT} --no-interactive`,
+    command: `react-native start --host ${HOST} --port ${ports.METRO_PORT} --no-interactive > build/metro.log`,
   };
   const services = concurrently(
     [...createServiceCommands('dev', ports), metroCommand],
-    { killOthersOn: ['failure'], prefixColors: ['auto'], padPrefix: true },
+    {
+      killOthersOn: ['failure'],
+      prefixColors: ['auto'],
+      padPrefix: true,
+      outputStream: createOutputUntilInterrupt(),
+    },
   );
   services.result.catch(() => {
     process.exitCode = 1;
@@ -46,7 +54,7 @@ async function startDevelopment() {
 
   try {
     await waitForServices(services, ports);
-    await seedBuilding(origin);
+    await createDevTools(origin).startSeedBuilding();
   } catch (error) {
     await stopServices(services);
     throw error;
