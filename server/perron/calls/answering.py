@@ -17,10 +17,12 @@ from perron.calls.schemas import CallAnswerReply, ExpireCallJob
 from perron.calls.serializers import build_kiosk_call, get_remaining_ms
 from perron.calls.termination import expire_overdue_calls, finish_call
 from perron.context import AppContext, Transaction
+from perron.core.metrics import CALL_ANSWER_SECONDS
 from perron.models.call import Call, CallEndReason, CallState
 from perron.models.user_session import UserSession
 from perron.realtime import rooms
 from perron.realtime.events import FeedUpdateEvent
+from perron.unlocks.notices import notify_visitor_activity
 
 
 async def answer_call(context: AppContext, caller: UserCaller, call_id: UUID) -> CallAnswerReply:
@@ -30,6 +32,8 @@ async def answer_call(context: AppContext, caller: UserCaller, call_id: UUID) ->
             await _announce_answer(transaction, call)
     if call is None:
         call = await _load_previous_claim(context, caller, call_id)
+    else:
+        CALL_ANSWER_SECONDS.observe((context.clock.get_time() - call.started_at).total_seconds())
     return CallAnswerReply(remaining_ms=get_remaining_ms(context, call))
 
 
@@ -68,6 +72,9 @@ async def _announce_answer(transaction: Transaction, call: Call) -> None:
     transaction.emit(CallTakenEvent(call_id=call.id), *user_rooms)
     transaction.emit(FeedUpdateEvent(building_id=call.building_id), *user_rooms)
     transaction.enqueue(ExpireCallJob(call_id=call.id), context.settings.max_call_seconds)
+    await notify_visitor_activity(
+        transaction, call.entry_point_id, call.deadline_at - context.clock.get_time()
+    )
 
 
 async def _load_previous_claim(context: AppContext, caller: UserCaller, call_id: UUID) -> Call:

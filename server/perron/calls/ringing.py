@@ -14,10 +14,12 @@ from perron.calls.serializers import build_kiosk_call, build_resident_call
 from perron.calls.termination import end_kiosk_calls
 from perron.context import AppContext, Transaction
 from perron.core.errors import ConflictError, NotFoundError
+from perron.core.metrics import CALL_RINGS
 from perron.devices.notifications import push_incoming_call
 from perron.models.call import Call, CallEndReason, CallState
 from perron.models.unit import Unit
 from perron.realtime import rooms
+from perron.unlocks.notices import notify_visitor_activity
 
 
 async def start_call(
@@ -35,6 +37,10 @@ async def start_call(
         transaction.enqueue(ExpireCallJob(call_id=call.id), context.settings.ring_timeout_seconds)
         await push_incoming_call(transaction, resident_ids, call_id=call.id)
         await raise_arrival_alert(transaction, caller.entry_point, call, request.unit_id)
+        await notify_visitor_activity(
+            transaction, call.entry_point_id, call.deadline_at - call.started_at
+        )
+    CALL_RINGS.inc()
     return build_kiosk_call(context, call)
 
 

@@ -4,19 +4,21 @@ from perron.auth.socket_callers import (
     load_user_caller,
     load_user_or_kiosk_caller,
 )
-from perron.calls import answering, ringing, signalling, termination
+from perron.calls import answering, ringing, signalling, termination, unlocking
 from perron.calls.schemas import (
     CallAnswerReply,
     CallEndRequest,
     CallReference,
     CallSignalRequest,
     CallStartRequest,
+    CallUnlockRequest,
     KioskCall,
 )
 from perron.context import AppContext
 from perron.core.schemas import EmptyPayload
 from perron.models.call import CallEndReason
 from perron.realtime.socket_router import SocketRouter
+from perron.unlocks.schemas import UnlockReply
 
 socket_router = SocketRouter()
 
@@ -57,3 +59,10 @@ async def end_call(
 ) -> EmptyPayload:
     await termination.end_call(context, caller, payload.call_id, CallEndReason(payload.reason))
     return EmptyPayload()
+
+
+@socket_router.on_event("call:unlock", load_user_caller)
+async def unlock_from_call(
+    context: AppContext, caller: UserCaller, payload: CallUnlockRequest
+) -> UnlockReply:
+    return await unlocking.unlock_from_call(context, caller, payload)

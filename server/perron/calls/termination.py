@@ -16,6 +16,7 @@ from perron.models.alert import Alert
 from perron.models.call import Call, CallEndReason, CallState
 from perron.realtime import rooms
 from perron.realtime.events import FeedUpdateEvent
+from perron.unlocks.notices import notify_visitor_activity
 
 
 def _get_final_state(call: Call, reason: CallEndReason) -> CallState:
@@ -43,6 +44,7 @@ async def finish_call(transaction: Transaction, call: Call, reason: CallEndReaso
         CallEndedEvent(call_id=call.id, reason=call.end_reason), *kiosk_rooms, *user_rooms
     )
     transaction.emit(FeedUpdateEvent(building_id=call.building_id), *user_rooms)
+    await notify_visitor_activity(transaction, call.entry_point_id)
     if call.state == CallState.MISSED:
         await _push_missed_call(transaction, call)
 

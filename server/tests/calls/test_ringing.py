@@ -7,6 +7,7 @@ from perron.models.alert import Alert, AlertType
 from perron.models.call import Call, CallState
 from perron.models.membership import MembershipStatus
 from tests.support.calls import build_start_request, load_call_row, start_call
+from tests.support.controllers import connect_fake_controller
 
 TURN_SECRET = "0123456789abcdef0123456789abcdef"
 
@@ -102,3 +103,14 @@ async def test_a_call_raises_an_arrival_alert(factory, ringing_call):
     [alert] = await factory.list_rows(Alert)
 
     assert (alert.type, str(alert.call_id)) == (AlertType.ARRIVAL, ringing_call["callId"])
+
+
+async def test_the_controller_is_told_that_a_caller_is_not_loitering(
+    factory, connect_socket, entry_point, kiosk_socket, resident
+):
+    controller = await connect_fake_controller(factory, connect_socket, entry_point)
+
+    await start_call(kiosk_socket, resident.unit)
+
+    event = await controller.socket.wait_for_event("controller:visitor-activity")
+    assert event["durationMs"] == 60_000

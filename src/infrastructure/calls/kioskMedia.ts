@@ -1,5 +1,6 @@
 import type { EncryptedSignal, MediaSettings } from '../../domain/api';
 import type { MediaCapture, VideoStream } from '../../domain/platform/callMedia';
+import type { Unsubscribe } from '../../domain/platform/subscription';
 import type { Platform } from '../platform';
 import type { KioskKeyExchange } from './callKeys';
 import { type CaptureDevice, createCaptureDevice } from './captureDevice';
@@ -38,6 +39,7 @@ interface KioskMediaOptions {
 export class KioskMedia {
   private state = INITIAL_KIOSK_MEDIA_STATE;
   private answeringPeerId: string | null = null;
+  private cancelOfferTimeout: Unsubscribe | null = null;
   private isClosed = false;
   private readonly peers = new Map<string, { publicKey: string; session: PeerSession }>();
   private readonly microphone: CaptureDevice;
@@ -69,11 +71,16 @@ export class KioskMedia {
     this.peers.get(peerId)?.session.receiveSignal(signal);
   }
 
-  startConversation(answeringPeerId: string) {
+  startConversation(answeringPeerId: string, settings: MediaSettings) {
     this.answeringPeerId = answeringPeerId;
     const session = this.peers.get(answeringPeerId)?.session;
     if (session) {
       void this.promoteSession(session);
+    } else {
+      this.cancelOfferTimeout = this.options.platform.backgroundTimer.startTimeout(
+        () => this.options.onFailure('connection_lost'),
+        settings.peerLossTimeoutMs,
+      );
     }
     this.options.platform.callAudio.stopRingback();
     this.closePeers([...this.peers.keys()].filter(peerId => peerId !== answeringPeerId));
@@ -91,6 +98,7 @@ export class KioskMedia {
       return;
     }
     this.isClosed = true;
+    this.cancelOfferTimeout?.();
     this.closePeers([...this.peers.keys()]);
     this.camera.releaseCapture();
     this.microphone.releaseCapture();
@@ -131,6 +139,7 @@ export class KioskMedia {
   }
 
   private async promoteSession(session: PeerSession) {
+    this.cancelOfferTimeout?.();
     session.markAnswered();
     this.showSession(session);
     const capture = await this.microphoneCapture;

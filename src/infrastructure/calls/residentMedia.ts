@@ -27,7 +27,7 @@ export const INITIAL_RESIDENT_MEDIA_STATE: ResidentMediaState = {
 };
 
 interface ResidentMediaOptions {
-  platform: Pick<Platform, 'backgroundTimer' | 'callAudio' | 'callMedia' | 'cryptography'>;
+  platform: Platform;
   call: ResidentCall;
   sendSignal(signal: EncryptedSignal): Promise<unknown>;
   onChange(state: ResidentMediaState): void;
@@ -109,7 +109,16 @@ export class ResidentMedia {
     void this.attachMicrophone();
   }
 
-  async attachMicrophone() {
+  /** Starts the preview, and picks up a microphone permission granted in system settings. */
+  async handleForeground() {
+    this.startPreview();
+    const permission = await this.options.platform.permissions.getStatus('microphone');
+    if (!this.isClosed && permission === 'granted' && this.state.microphoneStatus === 'denied') {
+      await this.attachMicrophone();
+    }
+  }
+
+  private async attachMicrophone() {
     const capture = await this.microphone.openCapture();
     this.microphoneCapture = capture;
     if (!capture) {
