@@ -1,5 +1,8 @@
 import type { ResidentCall } from '../../domain/api';
-import type { CallAlertAction, IncomingCallAlert } from '../../domain/platform/callAlert';
+import type {
+  CallAlertAction,
+  IncomingCallAlert,
+} from '../../domain/platform/callAlert';
 import type { Platform } from '../platform';
 import type { CallsService } from '../services/calls.service';
 import { IncomingCall, type IncomingCallState } from './incomingCall';
@@ -30,7 +33,10 @@ export class CallDispatcher {
   }
 
   presentCall(call: ResidentCall) {
-    if (this.presentedCallIds.has(call.callId) || !this.options.isRingingEnabled()) {
+    if (
+      this.presentedCallIds.has(call.callId) ||
+      !this.options.isRingingEnabled()
+    ) {
       return;
     }
     if (this.activeCall) {
@@ -52,13 +58,21 @@ export class CallDispatcher {
     if (!calls) {
       return;
     }
-    callAtRequest?.applyServerStatus(calls.find(({ callId }) => callId === callAtRequest.state.callId)?.status);
+    callAtRequest?.applyServerStatus(
+      calls.find(({ callId }) => callId === callAtRequest.state.callId)?.status,
+    );
     for (const call of calls) {
       if (call.status === 'ringing') {
         this.presentCall(call);
-      } else if (call.status === 'answered_here' && !this.findCall(call.callId)) {
+      } else if (
+        call.status === 'answered_here' &&
+        !this.findCall(call.callId)
+      ) {
         // The app restarted during the call, or its hang-up was lost.
-        void service.endCall({ callId: call.callId, reason: 'connection_lost' });
+        void service.endCall({
+          callId: call.callId,
+          reason: 'connection_lost',
+        });
       }
     }
   }
@@ -89,7 +103,9 @@ export class CallDispatcher {
 
   private startRinging(call: ResidentCall) {
     const { platform, service, keyPins, buildAlert, onChange } = this.options;
-    const stopPolling = startStatusPolling(platform.backgroundTimer, () => this.syncCalls());
+    const stopPolling = startStatusPolling(platform.backgroundTimer, () =>
+      this.syncCalls(),
+    );
     this.presentedCallIds.add(call.callId);
     this.activeCall = new IncomingCall({
       platform,

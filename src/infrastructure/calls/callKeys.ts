@@ -37,10 +37,16 @@ export async function createKioskKeyExchange(
   return {
     callId,
     publicKey,
-    signature: await cryptography.signText(identity.privateKey, buildTranscript(callId, publicKey)),
+    signature: await cryptography.signText(
+      identity.privateKey,
+      buildTranscript(callId, publicKey),
+    ),
     async deriveSignallingKey(residentPublicKey) {
       const transcript = buildTranscript(callId, publicKey, residentPublicKey);
-      const cipher = await agreement.deriveCipher(residentPublicKey, transcript);
+      const cipher = await agreement.deriveCipher(
+        residentPublicKey,
+        transcript,
+      );
       return { publicKey, cipher };
     },
   };

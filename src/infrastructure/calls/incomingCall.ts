@@ -1,10 +1,19 @@
-import type { CallEndReason, CallEndRequest, ResidentCall, ResidentCallStatus } from '../../domain/api';
+import type {
+  CallEndReason,
+  CallEndRequest,
+  ResidentCall,
+  ResidentCallStatus,
+} from '../../domain/api';
 import { hasErrorCode } from '../../domain/apiError';
 import type { Unsubscribe } from '../../domain/platform/subscription';
 import type { Platform } from '../platform';
 import type { CallsService } from '../services/calls.service';
 import type { KioskKeyPins } from './kioskKeyPins';
-import { INITIAL_RESIDENT_MEDIA_STATE, ResidentMedia, type ResidentMediaState } from './residentMedia';
+import {
+  INITIAL_RESIDENT_MEDIA_STATE,
+  ResidentMedia,
+  type ResidentMediaState,
+} from './residentMedia';
 
 export type IncomingCallEndReason = CallEndReason | 'answered_elsewhere';
 
@@ -147,7 +156,9 @@ export class IncomingCall {
 
   private async verifyKioskKey() {
     const { keyPins, call } = this.options;
-    const isPinned = await keyPins.verifyKey(call.entryPointId, call.kioskKey.identityKey).catch(() => false);
+    const isPinned = await keyPins
+      .verifyKey(call.entryPointId, call.kioskKey.identityKey)
+      .catch(() => false);
     if (!isPinned) {
       this.updateState({ hasKioskKeyChanged: true });
     }
@@ -155,7 +166,10 @@ export class IncomingCall {
 
   private setDeadline(remainingMs: number, reason: CallEndReason) {
     this.cancelDeadline?.();
-    this.cancelDeadline = this.options.platform.backgroundTimer.startTimeout(() => this.finishCall(reason), remainingMs);
+    this.cancelDeadline = this.options.platform.backgroundTimer.startTimeout(
+      () => this.finishCall(reason),
+      remainingMs,
+    );
   }
 
   private updateState(changes: Partial<IncomingCallState>) {

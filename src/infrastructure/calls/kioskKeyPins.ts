@@ -17,7 +17,10 @@ export function createKioskKeyPins(storage: SecureStorage) {
     pinKey,
 
     /** Pins `identityKey` when the entry point has no key yet. */
-    async verifyKey(entryPointId: string, identityKey: string): Promise<boolean> {
+    async verifyKey(
+      entryPointId: string,
+      identityKey: string,
+    ): Promise<boolean> {
       const pinnedKey = (await loadPins())[entryPointId];
       if (pinnedKey === undefined) {
         await pinKey(entryPointId, identityKey);

@@ -1,5 +1,8 @@
 import type { EncryptedSignal, MediaSettings } from '../../domain/api';
-import type { MediaCapture, VideoStream } from '../../domain/platform/callMedia';
+import type {
+  MediaCapture,
+  VideoStream,
+} from '../../domain/platform/callMedia';
 import type { Unsubscribe } from '../../domain/platform/subscription';
 import type { Platform } from '../platform';
 import type { KioskKeyExchange } from './callKeys';
@@ -41,7 +44,10 @@ export class KioskMedia {
   private answeringPeerId: string | null = null;
   private cancelOfferTimeout: Unsubscribe | null = null;
   private isClosed = false;
-  private readonly peers = new Map<string, { publicKey: string; session: PeerSession }>();
+  private readonly peers = new Map<
+    string,
+    { publicKey: string; session: PeerSession }
+  >();
   private readonly microphone: CaptureDevice;
   private readonly camera: CaptureDevice;
   private readonly microphoneCapture: Promise<MediaCapture | null>;
@@ -54,14 +60,23 @@ export class KioskMedia {
     this.cameraCapture = this.camera.openCapture();
     this.microphoneCapture = this.microphone.openCapture();
     void this.cameraCapture.then(capture =>
-      this.updateState({ ownVideo: capture?.stream ?? null, isCameraDenied: !capture }),
+      this.updateState({
+        ownVideo: capture?.stream ?? null,
+        isCameraDenied: !capture,
+      }),
     );
-    void this.microphoneCapture.then(capture => this.updateState({ isMicrophoneDenied: !capture }));
+    void this.microphoneCapture.then(capture =>
+      this.updateState({ isMicrophoneDenied: !capture }),
+    );
     callAudio.startSession();
     callAudio.startRingback();
   }
 
-  receiveSignal(peerId: string, signal: EncryptedSignal, settings: MediaSettings) {
+  receiveSignal(
+    peerId: string,
+    signal: EncryptedSignal,
+    settings: MediaSettings,
+  ) {
     // A different key from a known device means that its app restarted during the ring.
     const isNewPeer = this.peers.get(peerId)?.publicKey !== signal.publicKey;
     if (isNewPeer && this.canAcceptPeer(peerId)) {
@@ -77,13 +92,16 @@ export class KioskMedia {
     if (session) {
       void this.promoteSession(session);
     } else {
-      this.cancelOfferTimeout = this.options.platform.backgroundTimer.startTimeout(
-        () => this.options.onFailure('connection_lost'),
-        settings.peerLossTimeoutMs,
-      );
+      this.cancelOfferTimeout =
+        this.options.platform.backgroundTimer.startTimeout(
+          () => this.options.onFailure('connection_lost'),
+          settings.peerLossTimeoutMs,
+        );
     }
     this.options.platform.callAudio.stopRingback();
-    this.closePeers([...this.peers.keys()].filter(peerId => peerId !== answeringPeerId));
+    this.closePeers(
+      [...this.peers.keys()].filter(peerId => peerId !== answeringPeerId),
+    );
   }
 
   closePeers(peerIds: string[]) {
@@ -132,7 +150,9 @@ export class KioskMedia {
       },
     });
     this.peers.set(peerId, { publicKey, session });
-    void this.cameraCapture.then(capture => session.setLocalTrack('video', capture?.track ?? null));
+    void this.cameraCapture.then(capture =>
+      session.setLocalTrack('video', capture?.track ?? null),
+    );
     if (peerId === this.answeringPeerId) {
       void this.promoteSession(session);
     }
@@ -146,8 +166,15 @@ export class KioskMedia {
     session.setLocalTrack('audio', capture?.track ?? null);
   }
 
-  private showSession({ remoteVideo, hasEverConnected, isConnected }: PeerSession) {
-    this.updateState({ residentVideo: remoteVideo, isReconnecting: hasEverConnected && !isConnected });
+  private showSession({
+    remoteVideo,
+    hasEverConnected,
+    isConnected,
+  }: PeerSession) {
+    this.updateState({
+      residentVideo: remoteVideo,
+      isReconnecting: hasEverConnected && !isConnected,
+    });
   }
 
   private updateState(changes: Partial<KioskMediaState>) {

@@ -12,7 +12,10 @@ import type { SignallingMessage } from './signallingChannel';
 export class Negotiation {
   private currentId = 0;
   private remoteDescriptionId = 0;
-  private pendingCandidates: { negotiationId: number; candidate: IceCandidate }[] = [];
+  private pendingCandidates: {
+    negotiationId: number;
+    candidate: IceCandidate;
+  }[] = [];
 
   constructor(
     private readonly connection: PeerConnection,
@@ -62,7 +65,11 @@ export class Negotiation {
   }
 
   sendCandidate(candidate: IceCandidate) {
-    this.sendMessage({ type: 'candidate', negotiationId: this.currentId, candidate });
+    this.sendMessage({
+      type: 'candidate',
+      negotiationId: this.currentId,
+      candidate,
+    });
   }
 
   private async sendLocalDescription(type: SessionDescription['type']) {
@@ -80,7 +87,9 @@ export class Negotiation {
 
   private async applyPendingCandidates() {
     const candidates = this.pendingCandidates;
-    this.pendingCandidates = candidates.filter(({ negotiationId }) => negotiationId > this.remoteDescriptionId);
+    this.pendingCandidates = candidates.filter(
+      ({ negotiationId }) => negotiationId > this.remoteDescriptionId,
+    );
     for (const { negotiationId, candidate } of candidates) {
       if (negotiationId === this.remoteDescriptionId) {
         await this.connection.addIceCandidate(candidate);

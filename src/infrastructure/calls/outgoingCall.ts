@@ -1,10 +1,18 @@
 import type { SocketClient } from '../../data/socketClient';
-import type { CallEndReason, CallEndRequest, KioskCall } from '../../domain/api';
+import type {
+  CallEndReason,
+  CallEndRequest,
+  KioskCall,
+} from '../../domain/api';
 import type { Unsubscribe } from '../../domain/platform/subscription';
 import type { Platform } from '../platform';
 import type { CallsService } from '../services/calls.service';
 import type { KioskKeyExchange } from './callKeys';
-import { INITIAL_KIOSK_MEDIA_STATE, KioskMedia, type KioskMediaState } from './kioskMedia';
+import {
+  INITIAL_KIOSK_MEDIA_STATE,
+  KioskMedia,
+  type KioskMediaState,
+} from './kioskMedia';
 import type { SharedCamera } from './sharedCamera';
 import { startStatusPolling } from './statusPolling';
 
@@ -48,12 +56,15 @@ export class OutgoingCall {
     const { platform, service, camera, keyExchange, unitId } = options;
     const { callId, publicKey, signature } = keyExchange;
     this.callId = callId;
-    this.startReply = service.startCall({ callId, unitId, publicKey, signature }).catch(() => null);
+    this.startReply = service
+      .startCall({ callId, unitId, publicKey, signature })
+      .catch(() => null);
     this.media = new KioskMedia({
       platform,
       camera,
       keyExchange,
-      sendSignal: (peerId, signal) => service.sendSignal({ callId, peerId, signal }),
+      sendSignal: (peerId, signal) =>
+        service.sendSignal({ callId, peerId, signal }),
       onChange: media => this.updateState({ media }),
       onFailure: failure => this.endCall(failure),
     });
@@ -67,7 +78,9 @@ export class OutgoingCall {
     }
     this.finishCall(reason);
     // The server runs handlers concurrently: an end that overtook the start would leave the phones ringing.
-    void this.startReply.then(() => this.options.service.endCall({ callId: this.callId, reason }));
+    void this.startReply.then(() =>
+      this.options.service.endCall({ callId: this.callId, reason }),
+    );
   }
 
   private subscribeToServer(): Unsubscribe[] {
@@ -114,7 +127,9 @@ export class OutgoingCall {
 
   private async syncCall() {
     await this.startReply;
-    const call = await this.options.service.getCurrentKioskCall().catch(() => undefined);
+    const call = await this.options.service
+      .getCurrentKioskCall()
+      .catch(() => undefined);
     if (call?.callId === this.callId) {
       this.applyAnswer(call);
     } else if (call !== undefined) {
@@ -122,11 +137,20 @@ export class OutgoingCall {
     }
   }
 
-  private applyAnswer({ answeringPeerId, residentName, remainingMs, mediaSettings }: KioskCall) {
+  private applyAnswer({
+    answeringPeerId,
+    residentName,
+    remainingMs,
+    mediaSettings,
+  }: KioskCall) {
     if (answeringPeerId && this.state.phase === 'calling') {
       this.media.startConversation(answeringPeerId, mediaSettings);
       this.setDeadline(remainingMs, 'time_limit');
-      this.updateState({ phase: 'connected', residentName, connectedAtMs: Date.now() });
+      this.updateState({
+        phase: 'connected',
+        residentName,
+        connectedAtMs: Date.now(),
+      });
     }
   }
 

@@ -59,12 +59,16 @@ export class PeerSession {
         },
       },
     );
-    this.negotiation = new Negotiation(this.connection, message => this.sendMessage(message));
+    this.negotiation = new Negotiation(this.connection, message =>
+      this.sendMessage(message),
+    );
     options.key.catch(() => this.reportFailure('verification_failed'));
   }
 
   get remoteVideo(): VideoStream | null {
-    return this.hasEverConnected && this.isRemoteCameraEnabled ? this.remoteStream : null;
+    return this.hasEverConnected && this.isRemoteCameraEnabled
+      ? this.remoteStream
+      : null;
   }
 
   get hasRemoteDescription(): boolean {
@@ -80,7 +84,9 @@ export class PeerSession {
     this.channel.decryptSignal(signal).then(
       message => {
         if (message) {
-          this.enqueueOperation(() => this.handleMessage(message, signal.sequence));
+          this.enqueueOperation(() =>
+            this.handleMessage(message, signal.sequence),
+          );
         }
       },
       () => this.reportFailure('verification_failed'),
@@ -116,9 +122,15 @@ export class PeerSession {
           .acceptOffer(message.negotiationId, message.sdp)
           .finally(() => this.attachLocalTracks());
       case 'answer':
-        return this.negotiation.acceptAnswer(message.negotiationId, message.sdp);
+        return this.negotiation.acceptAnswer(
+          message.negotiationId,
+          message.sdp,
+        );
       case 'candidate':
-        return this.negotiation.acceptCandidate(message.negotiationId, message.candidate);
+        return this.negotiation.acceptCandidate(
+          message.negotiationId,
+          message.candidate,
+        );
       case 'camera':
         if (sequence > this.cameraSequence) {
           this.cameraSequence = sequence;
@@ -131,7 +143,8 @@ export class PeerSession {
   private async attachLocalTracks() {
     await Promise.all(
       this.connection.getTransceivers().map(({ sender, receiver }) => {
-        const track = receiver.track && this.localTracks.get(receiver.track.kind);
+        const track =
+          receiver.track && this.localTracks.get(receiver.track.kind);
         return sender.replaceTrack(track ?? null);
       }),
     );
@@ -171,7 +184,10 @@ export class PeerSession {
 
   private sendMessage(message: SignallingMessage) {
     if (!this.isClosed) {
-      this.channel.encryptMessage(message).then(this.options.sendSignal).catch(ignoreRecoverableError);
+      this.channel
+        .encryptMessage(message)
+        .then(this.options.sendSignal)
+        .catch(ignoreRecoverableError);
     }
   }
 

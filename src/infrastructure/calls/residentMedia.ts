@@ -1,5 +1,8 @@
 import type { EncryptedSignal, ResidentCall } from '../../domain/api';
-import type { MediaCapture, VideoStream } from '../../domain/platform/callMedia';
+import type {
+  MediaCapture,
+  VideoStream,
+} from '../../domain/platform/callMedia';
 import type { Unsubscribe } from '../../domain/platform/subscription';
 import type { Platform } from '../platform';
 import { deriveResidentSignallingKey } from './callKeys';
@@ -59,7 +62,11 @@ export class ResidentMedia {
         platform,
         role: 'resident',
         settings: call.mediaSettings,
-        key: deriveResidentSignallingKey(platform.cryptography, call.callId, call.kioskKey),
+        key: deriveResidentSignallingKey(
+          platform.cryptography,
+          call.callId,
+          call.kioskKey,
+        ),
         sendSignal,
         onChange: (): void => this.handleSessionChange(session),
         onFailure,
@@ -81,12 +88,15 @@ export class ResidentMedia {
     }
     this.session.sendOffer();
     this.cancelOfferRetry?.();
-    this.cancelOfferRetry = this.options.platform.backgroundTimer.startTimeout(() => {
-      if (this.state.videoStatus === 'connecting') {
-        this.updateState({ videoStatus: 'unavailable' });
-      }
-      this.renegotiateIfDisconnected();
-    }, OFFER_RETRY_INTERVAL_MS);
+    this.cancelOfferRetry = this.options.platform.backgroundTimer.startTimeout(
+      () => {
+        if (this.state.videoStatus === 'connecting') {
+          this.updateState({ videoStatus: 'unavailable' });
+        }
+        this.renegotiateIfDisconnected();
+      },
+      OFFER_RETRY_INTERVAL_MS,
+    );
   }
 
   /** Opens the microphone without sending it, while the server decides who takes the call. */
@@ -112,8 +122,14 @@ export class ResidentMedia {
   /** Starts the preview, and picks up a microphone permission granted in system settings. */
   async handleForeground() {
     this.startPreview();
-    const permission = await this.options.platform.permissions.getStatus('microphone');
-    if (!this.isClosed && permission === 'granted' && this.state.microphoneStatus === 'denied') {
+    const permission = await this.options.platform.permissions.getStatus(
+      'microphone',
+    );
+    if (
+      !this.isClosed &&
+      permission === 'granted' &&
+      this.state.microphoneStatus === 'denied'
+    ) {
       await this.attachMicrophone();
     }
   }
@@ -177,10 +193,17 @@ export class ResidentMedia {
     }
   }
 
-  private handleSessionChange({ isConnected, hasEverConnected, remoteVideo }: PeerSession) {
+  private handleSessionChange({
+    isConnected,
+    hasEverConnected,
+    remoteVideo,
+  }: PeerSession) {
     if (isConnected) {
       this.cancelOfferRetry?.();
-      this.updateState({ visitorVideo: remoteVideo, videoStatus: remoteVideo ? 'live' : 'unavailable' });
+      this.updateState({
+        visitorVideo: remoteVideo,
+        videoStatus: remoteVideo ? 'live' : 'unavailable',
+      });
     } else if (hasEverConnected && this.state.videoStatus !== 'reconnecting') {
       this.updateState({ videoStatus: 'reconnecting' });
       this.renegotiateIfDisconnected();

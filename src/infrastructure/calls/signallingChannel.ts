@@ -28,13 +28,19 @@ export function createSignallingChannel(
     async encryptMessage(message) {
       const sequence = nextSequence++;
       const { publicKey, cipher } = await key;
-      const ciphertext = await cipher.encryptText(JSON.stringify(message), `${role}|${sequence}`);
+      const ciphertext = await cipher.encryptText(
+        JSON.stringify(message),
+        `${role}|${sequence}`,
+      );
       return { publicKey, sequence, ciphertext };
     },
 
     async decryptSignal({ sequence, ciphertext }) {
       const { cipher } = await key;
-      const plaintext = await cipher.decryptText(ciphertext, `${peerRole}|${sequence}`);
+      const plaintext = await cipher.decryptText(
+        ciphertext,
+        `${peerRole}|${sequence}`,
+      );
       if (receivedSequences.has(sequence)) {
         return null;
       }

@@ -27,10 +27,14 @@ export function createCallsService(client: HttpClient, socket: SocketClient) {
 
   return {
     listCurrentCalls: async () => (await listCurrentCalls({ client })).data,
-    getCurrentKioskCall: async () => (await getCurrentKioskCall({ client })).data,
-    startCall: (request: CallStartRequest) => socket.request('call:start', request),
-    sendSignal: (request: CallSignalRequest) => socket.request('call:signal', request),
-    unlockDoor: (callId: string, request: UnlockRequest) => socket.request('call:unlock', { ...request, callId }),
+    getCurrentKioskCall: async () =>
+      (await getCurrentKioskCall({ client })).data,
+    startCall: (request: CallStartRequest) =>
+      socket.request('call:start', request),
+    sendSignal: (request: CallSignalRequest) =>
+      socket.request('call:signal', request),
+    unlockDoor: (callId: string, request: UnlockRequest) =>
+      socket.request('call:unlock', { ...request, callId }),
 
     async answerCall(callId: string) {
       await waitForConnectionAttempt();

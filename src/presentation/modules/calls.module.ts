@@ -51,9 +51,15 @@ export function createCallsModule(
   }
 
   socket.on('call:ring', ({ call }) => dispatcher.presentCall(call));
-  socket.on('call:taken', ({ callId }) => dispatcher.findCall(callId)?.handleTakenEvent());
-  socket.on('call:ended', ({ callId, reason }) => dispatcher.findCall(callId)?.finishCall(reason));
-  socket.on('call:signal', ({ callId, signal }) => dispatcher.findCall(callId)?.media.receiveSignal(signal));
+  socket.on('call:taken', ({ callId }) =>
+    dispatcher.findCall(callId)?.handleTakenEvent(),
+  );
+  socket.on('call:ended', ({ callId, reason }) =>
+    dispatcher.findCall(callId)?.finishCall(reason),
+  );
+  socket.on('call:signal', ({ callId, signal }) =>
+    dispatcher.findCall(callId)?.media.receiveSignal(signal),
+  );
   socket.onResync(() => {
     dispatcher.activeCall?.media.renegotiateIfDisconnected();
     return dispatcher.syncCalls();

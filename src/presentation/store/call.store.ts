@@ -1,6 +1,9 @@
 import { createStore } from 'zustand/vanilla';
 import type { BackgroundTimer } from '../../domain/platform/device';
-import type { IncomingCallEndReason, IncomingCallState } from '../../infrastructure/calls/incomingCall';
+import type {
+  IncomingCallEndReason,
+  IncomingCallState,
+} from '../../infrastructure/calls/incomingCall';
 
 /** An outcome that needs an explanation stays long enough to read it. */
 const OUTCOME_DISPLAY_MS: Record<IncomingCallEndReason, number> = {
@@ -27,7 +30,10 @@ export function createCallStore(timer: BackgroundTimer) {
     showCall(call) {
       set({ call });
       if (call.endReason) {
-        timer.startTimeout(() => get().dismissCall(call.callId), OUTCOME_DISPLAY_MS[call.endReason]);
+        timer.startTimeout(
+          () => get().dismissCall(call.callId),
+          OUTCOME_DISPLAY_MS[call.endReason],
+        );
       }
     },
 

@@ -3,9 +3,16 @@ import type { HttpClient } from '../../data/httpClient';
 import type { SocketClient } from '../../data/socketClient';
 import type { SigningKeyPair } from '../../domain/platform/cryptography';
 import type { Unsubscribe } from '../../domain/platform/subscription';
-import { createKioskKeyExchange, type KioskKeyExchange } from '../../infrastructure/calls/callKeys';
+import {
+  createKioskKeyExchange,
+  type KioskKeyExchange,
+} from '../../infrastructure/calls/callKeys';
 import { createCaptureDevice } from '../../infrastructure/calls/captureDevice';
-import { INITIAL_OUTGOING_CALL_STATE, OutgoingCall, type OutgoingCallState } from '../../infrastructure/calls/outgoingCall';
+import {
+  INITIAL_OUTGOING_CALL_STATE,
+  OutgoingCall,
+  type OutgoingCallState,
+} from '../../infrastructure/calls/outgoingCall';
 import type { SharedCamera } from '../../infrastructure/calls/sharedCamera';
 import type { Platform } from '../../infrastructure/platform';
 import { createCallsService } from '../../infrastructure/services/calls.service';
@@ -35,7 +42,13 @@ interface KioskCallStoreState {
 
 export type KioskCallStore = ReturnType<typeof createKioskCallStore>;
 
-export function createKioskCallStore({ platform, client, socket, camera, getIdentityKeyPair }: KioskCallDependencies) {
+export function createKioskCallStore({
+  platform,
+  client,
+  socket,
+  camera,
+  getIdentityKeyPair,
+}: KioskCallDependencies) {
   const service = createCallsService(client, socket);
   let preparedKeyExchange: Promise<KioskKeyExchange | null> | null = null;
   let activeCall: OutgoingCall | null = null;
@@ -49,7 +62,9 @@ export function createKioskCallStore({ platform, client, socket, camera, getIden
 
   /** After a restart or a lost hang-up, the phones would ring for a visitor who has left. */
   async function endAbandonedCall() {
-    const call = activeCall ? null : await service.getCurrentKioskCall().catch(() => null);
+    const call = activeCall
+      ? null
+      : await service.getCurrentKioskCall().catch(() => null);
     if (call?.callId && !activeCall) {
       await service.endCall({ callId: call.callId, reason: 'connection_lost' });
     }
@@ -66,7 +81,10 @@ export function createKioskCallStore({ platform, client, socket, camera, getIden
       const device = createCaptureDevice(() => camera.openCamera());
       void device.openCapture();
       return () => {
-        platform.backgroundTimer.startTimeout(device.releaseCapture, CAMERA_HANDOVER_MS);
+        platform.backgroundTimer.startTimeout(
+          device.releaseCapture,
+          CAMERA_HANDOVER_MS,
+        );
       };
     },
 
@@ -80,7 +98,13 @@ export function createKioskCallStore({ platform, client, socket, camera, getIden
         return;
       }
       if (!keyExchange) {
-        set({ call: { ...get().call, phase: 'ended', endReason: 'verification_failed' } });
+        set({
+          call: {
+            ...get().call,
+            phase: 'ended',
+            endReason: 'verification_failed',
+          },
+        });
         return;
       }
       activeCall = new OutgoingCall({

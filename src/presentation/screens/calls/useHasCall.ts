@@ -1,3 +1,6 @@
+import { useStore } from 'zustand';
+import { useContainer } from '../../hooks/useContainer';
+
 export function useHasCall(): boolean {
-  return false;
+  return useStore(useContainer().calls.store, state => state.call !== null);
 }

@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import type { PermissionName } from '../../../domain/platform/permissions';
+import type { IncomingCallState } from '../../../infrastructure/calls/incomingCall';
+import { usePlatform } from '../../hooks/usePlatform';
+import { useUnlockState } from '../../hooks/useUnlockState';
+import { CallNotice } from './CallNotice';
+
+export function CallNotices({ call }: { call: IncomingCallState }) {
+  const { t } = useTranslation();
+  const { permissions } = usePlatform();
+  const unlock = useUnlockState(call.callId);
+
+  function createSettingsAction(permission: PermissionName) {
+    return {
+      label: t('calls.actions.settings'),
+      onPress: () => permissions.openSettings(permission),
+    };
+  }
+
+  return (
+    <>
+      {unlock.status === 'failed' && (
+        <CallNotice
+          icon="error"
+          title={t(`calls.unlock.${unlock.failure}.title`)}
+          message={t(`calls.unlock.${unlock.failure}.message`)}
+        />
+      )}
+      {call.hasKioskKeyChanged && (
+        <CallNotice
+          icon="gpp-maybe"
+          title={t('calls.notices.keyChanged.title')}
+          message={t('calls.notices.keyChanged.message')}
+        />
+      )}
+      {call.hasAnswerFailed && (
+        <CallNotice
+          icon="wifi-off"
+          title={t('calls.notices.answerFailed.title')}
+          message={t('calls.notices.answerFailed.message')}
+        />
+      )}
+      {call.media.microphoneStatus === 'denied' && (
+        <CallNotice
+          icon="mic-off"
+          title={t('calls.notices.microphone.title')}
+          message={t('calls.notices.microphone.message')}
+          action={createSettingsAction('microphone')}
+        />
+      )}
+      {call.media.cameraStatus === 'denied' && (
+        <CallNotice
+          icon="videocam-off"
+          title={t('calls.notices.camera.title')}
+          message={t('calls.notices.camera.message')}
+          action={createSettingsAction('camera')}
+        />
+      )}
+    </>
+  );
+}

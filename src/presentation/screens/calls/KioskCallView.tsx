@@ -1,0 +1,148 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import type { OutgoingCallState } from '../../../infrastructure/calls/outgoingCall';
+import { AppText, Button } from '../../components';
+import { FIXED_COLORS, RADIUS, SPACING } from '../../constants';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { KioskHeader } from '../kiosk/KioskHeader';
+import { useKioskLayout } from '../kiosk/useKioskLayout';
+import { CallBackdrop } from './CallBackdrop';
+import { CallNotice } from './CallNotice';
+import { KioskCallAvatar } from './KioskCallAvatar';
+import { OwnVideo } from './OwnVideo';
+import { ConnectionPill } from './StatusPill';
+
+interface KioskCallViewProps {
+  call: OutgoingCallState;
+  title: string;
+  onHangUp(): void;
+}
+
+export function KioskCallView({ call, title, onHangUp }: KioskCallViewProps) {
+  const { t } = useTranslation();
+  const { inset, isCompact } = useKioskLayout();
+  const { connectedAtMs, residentName, media } = call;
+  const isCalling = connectedAtMs === null;
+  const heading = isCalling
+    ? t('calls.kiosk.calling', { name: title })
+    : residentName ?? title;
+  useAnnouncement(isCalling ? heading : t('calls.status.connected'));
+
+  return (
+    <View style={styles.screen}>
+      <CallBackdrop
+        video={media.residentVideo}
+        videoLabel={t('calls.video.resident')}
+      />
+      <SafeAreaView style={styles.content}>
+        <KioskHeader />
+        <ScrollView
+          contentContainerStyle={[
+            styles.body,
+            media.residentVideo && styles.bodyOverVideo,
+            { paddingHorizontal: inset },
+          ]}
+        >
+          {!media.residentVideo && (
+            <KioskCallAvatar isCalling={isCalling} name={residentName} />
+          )}
+          <AppText
+            role="heading"
+            variant={isCompact ? 'title' : 'kioskTitle'}
+            color="white"
+            align="center"
+          >
+            {heading}
+          </AppText>
+          {isCalling ? (
+            <AppText
+              variant={isCompact ? 'kioskCaption' : 'kioskBody'}
+              color="textSecondary"
+              align="center"
+            >
+              {t(
+                media.isCameraDenied
+                  ? 'calls.kiosk.waitHint'
+                  : 'calls.kiosk.cameraHint',
+              )}
+            </AppText>
+          ) : (
+            <ConnectionPill
+              connectedAtMs={connectedAtMs}
+              isReconnecting={media.isReconnecting}
+              isLarge
+            />
+          )}
+          <View style={styles.notices}>
+            {media.isCameraDenied && (
+              <CallNotice
+                icon="videocam-off"
+                title={t('calls.notices.camera.title')}
+                message={t('calls.kiosk.cameraDenied')}
+                isLarge
+              />
+            )}
+            {media.isMicrophoneDenied && (
+              <CallNotice
+                icon="mic-off"
+                title={t('calls.notices.microphone.title')}
+                message={t('calls.kiosk.microphoneDenied')}
+                isLarge
+              />
+            )}
+          </View>
+        </ScrollView>
+        <View
+          style={[
+            styles.footer,
+            { marginHorizontal: inset, marginBottom: inset },
+          ]}
+        >
+          <Button
+            label={t(isCalling ? 'common.cancel' : 'calls.kiosk.endCall')}
+            icon="call-end"
+            variant="danger"
+            size="large"
+            style={styles.hangUpButton}
+            onPress={() => onHangUp()}
+          />
+          {media.ownVideo && (
+            <OwnVideo
+              stream={media.ownVideo}
+              style={[styles.ownVideo, isCompact && styles.compactOwnVideo]}
+            />
+          )}
+        </View>
+      </SafeAreaView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: FIXED_COLORS.callBackground },
+  content: { flex: 1 },
+  body: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.md,
+  },
+  bodyOverVideo: { justifyContent: 'flex-end' },
+  notices: {
+    width: '100%',
+    maxWidth: 520,
+    gap: SPACING.sm,
+    paddingVertical: SPACING.sm,
+  },
+  footer: { alignItems: 'center' },
+  hangUpButton: { minWidth: 240, minHeight: 72, borderRadius: RADIUS.full },
+  ownVideo: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    width: 168,
+    height: 200,
+  },
+  compactOwnVideo: { width: 96, height: 120 },
+});
