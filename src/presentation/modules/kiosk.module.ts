@@ -9,6 +9,7 @@ import type { Core } from '../container/createCore';
 import { createKioskMode } from '../container/createKioskMode';
 import { createKioskQueries } from '../container/createKioskQueries';
 import { createI18n, resolveLanguage } from '../i18n';
+import { createKioskCallStore } from '../store/kioskCall.store';
 import { createKioskModeStore } from '../store/kioskMode.store';
 import { createKioskPairingStore } from '../store/kioskPairing.store';
 import { createKioskPinStore } from '../store/kioskPin.store';
@@ -80,6 +81,13 @@ export function createKioskModule({ platform, onStop }: Core) {
     camera,
     queries,
     socket,
+    callStore: createKioskCallStore({
+      client,
+      platform,
+      socket,
+      camera,
+      getIdentityKeyPair: async () => requireIdentity().keyPair,
+    }),
     modeStore,
     pairingStore,
     pinStore,

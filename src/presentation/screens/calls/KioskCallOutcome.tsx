@@ -66,7 +66,7 @@ export function KioskCallOutcome({
           onPress={() => onCallAgain()}
         />
         <Button
-          label={t('calls.kiosk.enterCode')}
+          label={t('kiosk.enterCode')}
           icon="dialpad"
           variant="overlay"
           size="large"

@@ -1,10 +1,11 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import type { DirectoryIndex } from '../../../domain/kioskDirectory';
 import { SearchField } from '../../components';
 import { FIXED_COLORS, SPACING } from '../../constants';
+import { useContainer } from '../../hooks/useContainer';
 import { DirectoryResults } from './DirectoryResults';
 import { KioskBackdrop } from './KioskBackdrop';
 import { KioskHeader } from './KioskHeader';
@@ -27,8 +28,11 @@ export function DirectoryScreen({
   onInput,
 }: DirectoryScreenProps) {
   const { t } = useTranslation();
+  const { callStore } = useContainer().kiosk;
   const { inset } = useKioskLayout();
   const [query, setQuery] = useState('');
+
+  useEffect(() => callStore.getState().prepareCall(), [callStore]);
 
   function changeQuery(text: string) {
     setQuery(text);

@@ -1,8 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useLayoutEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { BackHandler, StyleSheet, View } from 'react-native';
 import type { KioskConfiguration } from '../../../domain/api';
 import { useContainer } from '../../hooks/useContainer';
+import { KioskCallScreen } from '../calls/KioskCallScreen';
+import { getRowTitle } from './DirectoryListItem';
 import { DirectoryScreen } from './DirectoryScreen';
 import { DoorOpenView } from './DoorOpenView';
 import { IdleScreen } from './IdleScreen';
@@ -25,6 +28,7 @@ export function VisitorFlow({
 }: {
   configuration: KioskConfiguration;
 }) {
+  const { t } = useTranslation();
   const { kiosk } = useContainer();
   const directory = useQuery(kiosk.queries.directory);
   const isOffline = useIsKioskOffline();
@@ -83,7 +87,6 @@ export function VisitorFlow({
         return <IdleScreen {...screenProps} isUnavailable={isUnavailable} />;
       case 'privacy':
         return <PrivacyScreen {...screenProps} />;
-      case 'call':
       case 'directory':
         return (
           <DirectoryScreen
@@ -98,6 +101,16 @@ export function VisitorFlow({
         return <ManagerPinScreen {...screenProps} onInput={recordActivity} />;
       case 'doorOpen':
         return <DoorOpenView durationMs={route.durationMs} onDone={endVisit} />;
+      case 'call':
+        return (
+          <KioskCallScreen
+            store={kiosk.callStore}
+            unitId={route.row.entry.unitId}
+            title={getRowTitle(t, route.row)}
+            onClose={() => navigate(IDLE_ROUTE)}
+            onEnterCode={() => navigate({ name: 'keypad' })}
+          />
+        );
     }
   }
 

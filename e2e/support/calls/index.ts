@@ -1,0 +1,3 @@
+export { test } from './callFixtures';
+export * from './socketFrames';
+export * from './webRtc';
