@@ -13,7 +13,7 @@ interface CallFixtures {
   phone: Page;
   /** The phone of `building.secondResident`. */
   secondPhone: Page;
-  callUnit(): Promise<void>;
+  callUnit(tablet?: Page): Promise<void>;
   answerCall(): Promise<void>;
   /** Waits until the building's only call has these column values. */
   expectCallRow(values: Record<string, unknown>): Promise<void>;
@@ -51,11 +51,11 @@ export const test = deviceTest.extend<CallFixtures>({
   },
 
   callUnit: ({ kiosk, t }, provide) =>
-    provide(async () => {
-      await kiosk
+    provide(async (tablet = kiosk) => {
+      await tablet
         .getByRole('button', { name: t('kiosk.callResident') })
         .click();
-      await kiosk.getByRole('button', { name: 'M. Chen' }).click();
+      await tablet.getByRole('button', { name: 'M. Chen' }).click();
     }),
 
   answerCall: ({ phone, t }, provide) =>
