@@ -25,12 +25,13 @@ export function createServerConnection(
   // While the device sleeps, its monotonic clock stops and its socket can die unnoticed.
   appLifecycle.onForegroundChange(isForeground => {
     if (isForeground) {
-      socket.checkConnection();
+      void socket.checkConnection({ shouldResync: true });
     }
   });
   network.onConnectivityChange(isConnected => {
     if (isConnected) {
-      socket.checkConnection();
+      // Android also reports every change of signal strength, which must not refetch every list.
+      void socket.checkConnection({ shouldResync: false });
     } else {
       socket.reportNetworkLoss();
     }

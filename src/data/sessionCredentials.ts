@@ -16,7 +16,6 @@ export function createSessionCredentials(
   let tokens: Tokens | null = null;
   let pendingRefresh: Promise<boolean> | null = null;
 
-  // Using a pair before it is stored would leave a rotated token in the keychain after a crash.
   async function saveTokens(nextTokens: Tokens) {
     await tokenStorage.writeTokens(nextTokens);
     tokens = nextTokens;
@@ -32,8 +31,12 @@ export function createSessionCredentials(
       if (tokens !== expiredTokens) {
         return false;
       }
-      await saveTokens(data);
-      return true;
+      // Using a pair before it is stored would leave a rotated token in the keychain after a crash.
+      await tokenStorage.writeTokens(data);
+      if (tokens === expiredTokens) {
+        tokens = data;
+      }
+      return tokens === data;
     } catch (error) {
       if (!(error instanceof ApiError) || error.status !== 401) {
         throw error;

@@ -21,6 +21,7 @@ type Reply<Data> = { ok: true; data: Data } | { ok: false; error: ErrorBody };
 
 /** A refused handshake carries the error code as its message. */
 const TOKEN_REFUSAL_CODES = ['unauthorized', 'session_ended'];
+const CHECK_TIMEOUT_MS = 4000;
 const FIRST_RETRY_DELAY_MS = 250;
 const MAX_RETRY_DELAY_MS = 10_000;
 
@@ -46,6 +47,7 @@ export function createSocketClient(
   let status: SocketStatus = 'idle';
   let activeSocket: Socket | null = null;
   let retryCount = 0;
+  let hasRenewedToken = false;
   let cancelTimer: Unsubscribe | undefined;
 
   function setStatus(nextStatus: SocketStatus) {
@@ -82,8 +84,10 @@ export function createSocketClient(
     );
     socket.onAny((name, payload) => serverEvents.emit({ name, payload }));
     socket.on('state:stale', () => resyncs.emit());
-    socket.on('connect', () => verifyConnection(socket));
-    socket.on('connect_error', error => handleRefusal(socket, token, error));
+    socket.on('connect', () => handleConnect(socket));
+    socket.on('connect_error', error =>
+      handleConnectError(socket, token, error),
+    );
     socket.on('disconnect', () => scheduleRetry(socket));
   }
 
@@ -97,27 +101,34 @@ export function createSocketClient(
     setStatus(status === 'connected' ? 'connecting' : 'offline');
   }
 
+  /** Sets the clock. Resolves false, and replaces `socket`, when the server does not reply. */
+  async function verifySocket(socket: Socket, timeoutMs: number) {
+    await syncClock({ timeoutMs }).catch(() => scheduleRetry(socket));
+    return socket === activeSocket;
+  }
+
   /** A socket counts as connected only once the clock is set, so every deadline is in server time. */
-  async function verifyConnection(socket: Socket) {
-    try {
-      await syncClock();
-    } catch {
-      scheduleRetry(socket);
-    }
-    if (socket === activeSocket) {
+  async function handleConnect(socket: Socket) {
+    if (await verifySocket(socket, REQUEST_TIMEOUT_MS)) {
       cancelTimer?.();
       retryCount = 0;
+      hasRenewedToken = false;
       setStatus('connected');
       resyncs.emit();
     }
   }
 
-  async function handleRefusal(socket: Socket, token: string, error: Error) {
+  async function handleConnectError(
+    socket: Socket,
+    token: string,
+    error: Error,
+  ) {
     const isRenewed =
       TOKEN_REFUSAL_CODES.includes(error.message) &&
       (await credentials.renewToken(token).catch(() => false));
-    if (isRenewed && socket === activeSocket && retryCount < 2) {
-      retryCount += 1;
+    // Only one renewal in a row skips the delay, so a server that refuses every token is not flooded.
+    if (isRenewed && socket === activeSocket && !hasRenewedToken) {
+      hasRenewedToken = true;
       openSocket();
     } else {
       scheduleRetry(socket);
@@ -150,8 +161,8 @@ export function createSocketClient(
     return reply.data;
   }
 
-  async function syncClock() {
-    const { serverTimeMs } = await request('clock:sync', {});
+  async function syncClock(options?: { timeoutMs: number }) {
+    const { serverTimeMs } = await request('clock:sync', {}, options);
     clock.setTimeMs(serverTimeMs);
   }
 
@@ -183,12 +194,15 @@ export function createSocketClient(
       setStatus('idle');
     },
     /** Skips the backoff delay, or checks that an open socket still reaches the server. */
-    checkConnection() {
-      if (activeSocket && status === 'connected') {
-        void verifyConnection(activeSocket);
-      } else if (status === 'offline') {
+    async checkConnection({ shouldResync }: { shouldResync: boolean }) {
+      if (status === 'offline') {
         retryCount = 0;
         openSocket();
+      } else if (activeSocket && status === 'connected') {
+        const isVerified = await verifySocket(activeSocket, CHECK_TIMEOUT_MS);
+        if (isVerified && shouldResync) {
+          resyncs.emit();
+        }
       }
     },
     /** Replaces the socket without waiting for its ping timeout. */

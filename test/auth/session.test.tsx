@@ -1,8 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { createApp } from '../../App';
 import { createTokenStorage } from '../../src/data/tokenStorage';
 import { buildProfile, TOKENS } from '../factories/account';
 import { StubbedError } from '../fakes/httpServer';
-import type { FakeServer } from '../fakes/server';
+import { createFakePlatform } from '../fakes/platform';
+import { type FakeServer, startFakeServer } from '../fakes/server';
+import { registerCleanup } from '../support/cleanup';
 import { renderApp, startApp } from '../support/renderApp';
 
 const REFRESH_ROUTE = 'POST /auth/refresh';
@@ -67,6 +70,25 @@ describe('an expired access token', () => {
       expect(server.getSocketTokens()).toEqual([NEW_TOKENS.accessToken]),
     );
   });
+});
+
+test('a launch before the first unlock restores the session once the app is opened', async () => {
+  const platform = createFakePlatform((await startFakeServer()).url);
+  await createTokenStorage(platform.secureStorage).writeTokens(TOKENS);
+  platform.appLifecycle.setForeground(false);
+  const lockedRead = jest
+    .spyOn(platform.secureStorage, 'getItem')
+    .mockRejectedValue(new Error('Keychain locked'));
+  const { container } = createApp(platform);
+  registerCleanup(container.stopApp);
+  await waitFor(() => expect(lockedRead).toHaveBeenCalled());
+
+  lockedRead.mockRestore();
+  platform.appLifecycle.setForeground(true);
+
+  await waitFor(() =>
+    expect(container.session.store.getState().status).toBe('signedIn'),
+  );
 });
 
 describe('a refresh', () => {

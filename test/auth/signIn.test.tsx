@@ -1,5 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildProfile, TOKENS } from '../factories/account';
+import { registerCleanup } from '../support/cleanup';
+import { pressButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 
 async function renderSignIn(me = buildProfile()) {
@@ -122,6 +124,21 @@ describe('the code step', () => {
     expect(screen.getByLabelText('Email')).toHaveDisplayValue(
       'maya@example.com',
     );
+  });
+
+  test('sends a new code after 30 s', async () => {
+    const { server } = await renderSignIn();
+    submitEmail();
+    await screen.findByText('Check your email');
+    const wallClock = jest
+      .spyOn(Date, 'now')
+      .mockReturnValue(Date.now() + 30_000);
+    registerCleanup(() => wallClock.mockRestore());
+
+    await pressButton('Send a new code');
+
+    await screen.findByText('New code sent');
+    expect(server.getRequests('POST /auth/request-code')).toHaveLength(2);
   });
 
   test('does not offer a new code at once', async () => {

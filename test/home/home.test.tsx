@@ -90,6 +90,25 @@ describe('entry points', () => {
     expect(await screen.findByText('Parking P1')).toBeOnTheScreen();
   });
 
+  test('one that is added during the first load still appears', async () => {
+    const { container, server } = await renderApp({
+      arrange: environment =>
+        environment.server.stub(ENTRY_POINTS_ROUTE, respondAfterChange),
+    });
+    async function respondAfterChange() {
+      server.stub(ENTRY_POINTS_ROUTE, [lobby, garage]);
+      server.emit('entry:update', {
+        buildingId: BUILDING_ID,
+        entryPointId: garage.id,
+        status: null,
+      });
+      await container.socket.syncClock();
+      return [lobby];
+    }
+
+    expect(await screen.findByText('Parking P1')).toBeOnTheScreen();
+  });
+
   test('the chosen one stays featured after a restart', async () => {
     const app = await renderHome({ entryPoints: [lobby, garage] });
 

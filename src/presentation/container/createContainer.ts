@@ -10,6 +10,7 @@ import { createManagerModule } from '../modules/manager.module';
 import { createNotificationsModule } from '../modules/notifications.module';
 import { createUnlocksModule } from '../modules/unlocks.module';
 import { createCore } from './createCore';
+import { waitForKeychain } from './waitForKeychain';
 
 export type Container = ReturnType<typeof createContainer>;
 
@@ -32,6 +33,7 @@ export function createContainer(platform: Platform) {
     notifications,
     unlocks: createUnlocksModule(core),
     async startApp() {
+      await waitForKeychain(platform);
       // Kiosk mode comes first, so that a restarted tablet never shows the sign-in screen.
       await kiosk.restoreMode();
       await core.session.restoreSession();

@@ -72,6 +72,10 @@ export function createSession({
       await queryCache.clearCache();
       await queryCache.openCache();
       queryCache.queryClient.setQueryData(PROFILE_QUERY_KEY, profile);
+      // Without a selection, an invitation to another building could change the current one.
+      settingsStore.setState({
+        selectedBuildingId: profile.buildings[0]?.id ?? null,
+      });
       activateSession();
     },
     /** Reads only local storage, so the app opens with no network. */
@@ -86,6 +90,8 @@ export function createSession({
         activateSession();
       } else {
         store.setState({ status: 'signedOut' });
+        // The app may have been closed partway through a sign-out.
+        await queryCache.clearCache();
       }
     },
   };

@@ -12,6 +12,7 @@ import {
   Touchable,
 } from '../../components';
 import { SPACING } from '../../constants';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useContainer } from '../../hooks/useContainer';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { AuthLayout } from './AuthLayout';
@@ -31,6 +32,7 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps) {
     mutationFn: (enteredCode: string) => account.signIn(email, enteredCode),
   });
   const canRetry = hasErrorCode(signIn.error, 'network', 'timeout');
+  useBackButton(onChangeEmail);
 
   function changeCode(nextCode: string) {
     // Sending the same digits again would spend another of the code's attempts.

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { EntryPointSummary } from '../../../domain/api';
-import { Button, ListRow, StatusChip } from '../../components';
+import { Button, IconButton, ListRow, StatusChip } from '../../components';
 import { ENTRY_POINT_ICONS } from '../../constants';
 import { useEntryPointStatus } from './useEntryPointStatus';
 
@@ -21,15 +21,6 @@ export function EntryPointRow({
     subtitle: statusText,
     icon: ENTRY_POINT_ICONS[entryPoint.kind],
   };
-  const button = (
-    <Button
-      {...buttonProps}
-      variant="tonal"
-      size="compact"
-      onPress={onUnlockPress}
-      onLongPress={onUnlockPress}
-    />
-  );
 
   if (unlock.status === 'open') {
     return (
@@ -47,7 +38,16 @@ export function EntryPointRow({
         icon="error-outline"
         iconTone="error"
         subtitleColor="error"
-        control={button}
+        control={
+          <IconButton
+            icon="refresh"
+            label={buttonProps['aria-label']}
+            variant="tonal"
+            shape="square"
+            isDisabled={buttonProps.isDisabled}
+            onPress={onUnlockPress}
+          />
+        }
       />
     );
   }
@@ -56,7 +56,15 @@ export function EntryPointRow({
     <ListRow
       {...rowProps}
       dotColor={connectivity === 'unknown' ? undefined : dotColor}
-      control={button}
+      control={
+        <Button
+          {...buttonProps}
+          variant="tonal"
+          size="compact"
+          onPress={onUnlockPress}
+          onLongPress={onUnlockPress}
+        />
+      }
     />
   );
 }

@@ -23,6 +23,8 @@ import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { DoorOpenBar } from './DoorOpenBar';
 import { useEntryPointStatus } from './useEntryPointStatus';
 
+const LONG_NAME_LENGTH = 20;
+
 const APPEARANCES: Record<
   UnlockState['status'],
   { gradient: GradientName; icon?: IconName }
@@ -61,7 +63,9 @@ export function FeaturedEntryPoint({
           <View style={styles.line}>
             <AppText
               role="heading"
-              variant="title"
+              variant={
+                entryPoint.name.length > LONG_NAME_LENGTH ? 'subtitle' : 'title'
+              }
               color={color}
               style={styles.shrinkable}
             >
