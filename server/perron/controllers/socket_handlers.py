@@ -3,6 +3,7 @@ from perron.access_codes.schemas import CodeEntry, CodeEntryResult
 from perron.auth.callers import ControllerCaller
 from perron.auth.socket_callers import load_controller_caller
 from perron.context import AppContext
+from perron.controllers.acknowledgements import record_acknowledgement
 from perron.controllers.code_cache import build_code_cache
 from perron.controllers.reports import record_anomaly, record_door_closed, record_offline_entry
 from perron.controllers.schemas import (
@@ -13,25 +14,18 @@ from perron.controllers.schemas import (
     OfflineEntryReport,
 )
 from perron.core.schemas import EmptyPayload
-from perron.models.unlock_event import UnlockReason
-from perron.realtime.socket_router import SocketRouter
-from perron.unlocks.acknowledgements import record_acknowledgement
-
-REASONS_BY_COMMAND_RESULT = {
-    "opened": None,
-    "expired": UnlockReason.REQUEST_EXPIRED,
-    "clock_unknown": UnlockReason.CONTROLLER_OFFLINE,
-}
+from perron.realtime.socket_handlers import accept_any_peer
+from perron.realtime.socket_router import SocketPeer, SocketRouter
 
 socket_router = SocketRouter()
 
 
-@socket_router.on_event("controller:acknowledge", load_controller_caller)
+@socket_router.on_event("controller:acknowledge", accept_any_peer)
 async def acknowledge_command(
-    context: AppContext, caller: ControllerCaller, payload: CommandAcknowledgement
+    context: AppContext, caller: SocketPeer, payload: CommandAcknowledgement
 ) -> EmptyPayload:
-    reason = REASONS_BY_COMMAND_RESULT[payload.result]
-    await record_acknowledgement(context, caller.entry_point.id, payload.command_id, reason)
+    """`record_acknowledgement` authorizes `caller`."""
+    await record_acknowledgement(context, caller, payload)
     return EmptyPayload()
 
 

@@ -18,7 +18,7 @@ from perron.unlocks.notices import notify_visitor_activity
 from perron.unlocks.outcomes import announce_outcome, insert_event
 from perron.unlocks.requests import UnlockRequest, build_event, get_result
 from perron.unlocks.schemas import UnlockCommandEvent, UnlockReply
-from perron.unlocks.waiting import subscribe_to_outcome, wait_for_outcome
+from perron.unlocks.waiting import OutcomeQueue, subscribe_to_outcome, wait_for_outcome
 
 
 @dataclass(frozen=True)
@@ -87,16 +87,18 @@ async def _send_and_wait(
     event = recorded.event
     if event.pending_until is None:
         return event.reason
+    if recorded.controller_id is None:
+        # A repeat sends no command, so it learns the outcome from the row alone.
+        return await wait_for_outcome(context, OutcomeQueue(), event.id, event.pending_until)
 
-    with subscribe_to_outcome(context, event.id) as outcomes:
-        if recorded.controller_id is not None:
-            command = UnlockCommandEvent(
-                command_id=event.id,
-                deadline_ms=to_epoch_ms(event.pending_until),
-                open_duration_ms=open_duration_ms,
-                code_id=event.code_id,
-            )
-            await context.events.emit(command, [get_controller_room(recorded.controller_id)])
+    command = UnlockCommandEvent(
+        command_id=event.id,
+        deadline_ms=to_epoch_ms(event.pending_until),
+        open_duration_ms=open_duration_ms,
+        code_id=event.code_id,
+    )
+    with subscribe_to_outcome(context, recorded.controller_id, event.id) as outcomes:
+        await context.events.emit(command, [get_controller_room(recorded.controller_id)])
         return await wait_for_outcome(context, outcomes, event.id, event.pending_until)
 
 

@@ -16,18 +16,22 @@ ROW_POLL_INTERVAL_SECONDS = 1
 OutcomeQueue = asyncio.Queue[UnlockReason | None]
 
 
-async def publish_outcome(context: AppContext, event: UnlockEvent) -> None:
-    await context.signals.publish(_get_topic(event.id), event.reason or "")
+async def publish_outcome(
+    context: AppContext, controller_id: UUID, event_id: UUID, reason: UnlockReason | None
+) -> None:
+    await context.signals.publish(_get_topic(controller_id, event_id), reason or "")
 
 
 @contextmanager
-def subscribe_to_outcome(context: AppContext, event_id: UUID) -> Iterator[OutcomeQueue]:
+def subscribe_to_outcome(
+    context: AppContext, controller_id: UUID, event_id: UUID
+) -> Iterator[OutcomeQueue]:
     outcomes = OutcomeQueue()
 
     async def queue_outcome(reason: str) -> None:
         outcomes.put_nowait(UnlockReason(reason) if reason else None)
 
-    unsubscribe = context.signals.subscribe(_get_topic(event_id), queue_outcome)
+    unsubscribe = context.signals.subscribe(_get_topic(controller_id, event_id), queue_outcome)
     try:
         yield outcomes
     finally:
@@ -57,5 +61,6 @@ async def settle_timeout(context: AppContext, event_id: UUID) -> UnlockReason | 
     return event.reason
 
 
-def _get_topic(event_id: UUID) -> str:
-    return f"unlock:{event_id}"
+def _get_topic(controller_id: UUID, event_id: UUID) -> str:
+    # It names the controller, so that only the command's recipient can answer for it.
+    return f"unlock:{controller_id}:{event_id}"

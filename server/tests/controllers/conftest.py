@@ -1,8 +1,8 @@
 import pytest
-from tests.support.access_codes import CodesApi
 
 from perron.core.clock import to_epoch_ms
 from perron_controller.config import MonitorConfig
+from tests.support.access_codes import CodesApi
 from tests.support.doors import InspectableDoor
 from tests.support.waiting import wait_until
 

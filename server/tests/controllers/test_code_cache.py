@@ -1,8 +1,8 @@
 import pytest
-from tests.support.access_codes import KeypadApi
 
 from perron.controllers.enrolment import enrol_controller
 from perron.models.entry_point import EntryPoint
+from tests.support.access_codes import KeypadApi
 from tests.support.controllers import connect_fake_controller
 from tests.support.waiting import wait_until
 

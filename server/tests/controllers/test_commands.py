@@ -42,7 +42,7 @@ async def test_unlock_stalled_15_seconds_on_the_controller_link_opens_nothing(
 ):
     door.link.command_stall.set_active(True)
     reply = send_unlock()
-    await wait_until(lambda: list_outcomes(factory))
+    await wait_until(lambda: factory.list_rows(UnlockEvent))
     clock.advance(seconds=15)
     await reply
 

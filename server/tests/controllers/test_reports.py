@@ -1,10 +1,10 @@
 from uuid import uuid4
 
 import pytest
-from tests.support.access_codes import CodesApi, KeypadApi
 
 from perron.core.clock import to_epoch_ms
 from perron.models.alert import Alert
+from tests.support.access_codes import CodesApi, KeypadApi
 from tests.support.calls import start_call
 from tests.support.controllers import connect_fake_controller
 from tests.support.unlocks import list_outcomes

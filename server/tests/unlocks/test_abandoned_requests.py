@@ -1,13 +1,13 @@
 from uuid import uuid4
 
 import pytest
-from tests.support.access_codes import CodesApi
 
 from perron.models.access_code import AccessCode
 from perron.models.unlock_event import UnlockMethod
 from perron.unlocks.requests import UnlockRequest
 from perron.unlocks.service import record_request
 from perron.unlocks.tasks import settle_abandoned_requests
+from tests.support.access_codes import CodesApi
 
 
 @pytest.fixture

@@ -22,7 +22,8 @@ async def pending_reply(phone, controller, clock, entry_point):
 
 
 async def test_row_is_committed_before_the_command_is_sent(pending_reply, factory):
-    assert await list_outcomes(factory) == [("failed", "no_acknowledgement")]
+    [event] = await factory.list_rows(UnlockEvent)
+    assert (event.result, event.reason) == ("failed", "no_acknowledgement")
 
 
 async def test_pending_row_is_left_out_of_lists(pending_reply, factory, clock):
@@ -62,7 +63,20 @@ async def test_another_controller_cannot_acknowledge(
 
     await other_controller.acknowledge_last_command()
 
-    assert await list_outcomes(factory) == [("failed", "no_acknowledgement")]
+    [event] = await factory.list_rows(UnlockEvent)
+    assert (event.result, event.reason) == ("failed", "no_acknowledgement")
+    assert not pending_reply.done()
+
+
+async def test_reply_does_not_wait_for_the_row_to_be_updated(pending_reply, controller, context):
+    [command] = controller.commands
+    async with context.begin() as transaction:
+        await transaction.session.get(UnlockEvent, command["commandId"], with_for_update=True)
+        controller.is_silent = False
+
+        await controller.handle_command(command)
+
+        assert (await pending_reply)["result"] == "success"
 
 
 async def test_waiter_reads_the_row_when_the_signal_is_lost(

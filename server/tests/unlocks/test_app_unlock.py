@@ -3,8 +3,7 @@ from uuid import uuid4
 
 from perron.core.clock import to_epoch_ms
 from perron.models.membership import MembershipStatus
-from perron.models.unlock_event import UnlockEvent
-from tests.support.unlocks import build_unlock_payload, list_outcomes
+from tests.support.unlocks import build_unlock_payload, list_outcomes, list_settled_events
 
 
 async def test_unlock_reports_the_open_duration(phone, controller, clock, entry_point):
@@ -18,7 +17,7 @@ async def test_unlock_logs_who_opened_which_door(
 ):
     await phone.request_data("unlock", build_unlock_payload(clock, entry_point))
 
-    [event] = await factory.list_rows(UnlockEvent)
+    [event] = await list_settled_events(factory)
     assert (event.method, event.result, event.pending_until) == ("app", "success", None)
     assert (event.actor_name, event.unit_label) == ("Maya Chen", resident.unit.label)
     assert event.entry_point_name == "Front lobby"
