@@ -1,8 +1,8 @@
 """The Socket.IO link to the server."""
 
 import asyncio
-from collections.abc import AsyncIterator, Awaitable, Callable, Mapping
-from contextlib import asynccontextmanager
+from collections.abc import AsyncIterator, Awaitable, Callable, Iterator, Mapping
+from contextlib import asynccontextmanager, contextmanager
 from typing import NoReturn
 
 import socketio
@@ -54,12 +54,14 @@ class ServerConnection:
         for event_name, handler in handlers.items():
             client.on(event_name, handler)
         try:
-            await self._perform_handshake(client)
+            with _propagate_cancellation():
+                await self._perform_handshake(client)
             self._client = client
             yield
         finally:
             self._client = None
-            await client.disconnect()
+            with _propagate_cancellation():
+                await client.disconnect()
 
     async def raise_on_close(self) -> NoReturn:
         await self._closed.wait()
@@ -69,9 +71,10 @@ class ServerConnection:
         if self._client is None:
             raise ConnectionLostError(f"no connection for {event_name}")
         try:
-            raw_reply = await self._client.call(
-                event_name, payload, timeout=REQUEST_TIMEOUT_SECONDS
-            )
+            with _propagate_cancellation():
+                raw_reply = await self._client.call(
+                    event_name, payload, timeout=REQUEST_TIMEOUT_SECONDS
+                )
         except socketio.exceptions.SocketIOError as error:
             raise ConnectionLostError(f"no reply to {event_name}") from error
         reply = Reply.model_validate(raw_reply)
@@ -94,6 +97,19 @@ class ServerConnection:
             if any(_is_credential_refusal(refusal) for refusal in refusals):
                 raise CredentialRefusedError("the server refused the credential") from error
             raise ConnectionLostError(f"cannot connect to {self._server_url}") from error
+
+
+@contextmanager
+def _propagate_cancellation() -> Iterator[None]:
+    """Raise a cancellation that was dropped, which would block shutdown and reconnection.
+
+    Python 3.11 drops one that coincides with a result in `asyncio.wait_for`, which python-socketio
+    uses, or with an error in a `TaskGroup`.
+    """
+    yield
+    task = asyncio.current_task()
+    if task and task.cancelling():
+        raise asyncio.CancelledError
 
 
 def _is_credential_refusal(refusal: JsonValue) -> bool:

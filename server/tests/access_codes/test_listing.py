@@ -4,6 +4,7 @@ import pytest
 
 from perron.access_codes.tasks import delete_old_access_codes
 from perron.models.access_code import AccessCode
+from tests.support.unlocks import list_settled_events
 
 
 @pytest.fixture
@@ -37,10 +38,11 @@ async def test_pages_list_active_codes_first_and_each_code_once(codes):
     assert [item["label"] for item in second_page["items"]] == ["Oldest"]
 
 
-async def test_use_history_lists_openings_and_omits_refusals(codes, keypad, controller):
+async def test_use_history_lists_openings_and_omits_refusals(codes, keypad, controller, factory):
     code = await codes.create_code(maxUses=2)
     for _ in range(3):
         await keypad.enter_code(code.digits)
+    await list_settled_events(factory)
 
     detail = await codes.get_code(code)
 

@@ -6,8 +6,8 @@ import pytest
 
 from perron.core.clock import to_epoch_ms
 from perron.models.alert import Alert
-from perron.models.unlock_event import UnlockEvent
-from tests.support.unlocks import list_outcomes
+from tests.support.unlocks import list_outcomes, list_settled_events
+from tests.support.waiting import wait_until
 
 
 @pytest.mark.parametrize("typed_code", ["004217", "004 217"])
@@ -29,7 +29,7 @@ async def test_opening_is_logged_with_the_code_and_its_unit(
 
     await keypad.enter_code(code.digits)
 
-    [event] = await factory.list_rows(UnlockEvent)
+    [event] = await list_settled_events(factory)
     assert (event.method, event.result) == ("code", "success")
     assert (str(event.code_id), event.unit_id) == (code.id, resident.unit.id)
 
@@ -41,7 +41,7 @@ async def test_opening_raises_an_arrival_alert_for_the_unit(
 
     await keypad.enter_code(code.digits)
 
-    [alert] = await factory.list_rows(Alert)
+    [alert] = await wait_until(lambda: factory.list_rows(Alert))
     assert (alert.type, alert.audience_id) == ("arrival", resident.unit.id)
 
 
