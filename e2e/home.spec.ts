@@ -31,16 +31,18 @@ test('acceptance 3: a confirmed unlock opens the door and is logged', async ({
   expect(await doors.getDoor(building.entryPoint.id)).toMatchObject({
     pulseCount: 1,
   });
-  expect(
-    await database.listRows('unlock_events', { building_id: building.id }),
-  ).toMatchObject([
-    {
-      method: 'app',
-      result: 'success',
-      actor_user_id: building.resident.id,
-      entry_point_id: building.entryPoint.id,
-    },
-  ]);
+  await expect
+    .poll(() =>
+      database.listRows('unlock_events', { building_id: building.id }),
+    )
+    .toMatchObject([
+      {
+        method: 'app',
+        result: 'success',
+        actor_user_id: building.resident.id,
+        entry_point_id: building.entryPoint.id,
+      },
+    ]);
 });
 
 test('acceptance 4: an unlock with no acknowledgement fails and is logged', async ({

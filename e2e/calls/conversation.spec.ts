@@ -75,9 +75,11 @@ test('one tap on Unlock opens the door and tells the visitor', async ({
     callScreen.getByText('Door open').waitFor(),
     kiosk.getByText('Door open').waitFor(),
   ]);
-  expect(
-    await database.listRows('unlock_events', { building_id: building.id }),
-  ).toMatchObject([{ method: 'call', result: 'success' }]);
+  await expect
+    .poll(() =>
+      database.listRows('unlock_events', { building_id: building.id }),
+    )
+    .toMatchObject([{ method: 'call', result: 'success' }]);
 });
 
 test('a call that everyone declines shows No answer', async ({

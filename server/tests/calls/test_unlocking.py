@@ -1,8 +1,7 @@
 import pytest
 
-from perron.models.unlock_event import UnlockEvent
 from tests.support.controllers import connect_fake_controller
-from tests.support.unlocks import build_unlock_payload, list_outcomes
+from tests.support.unlocks import build_unlock_payload, list_outcomes, list_settled_events
 
 
 @pytest.fixture
@@ -22,7 +21,7 @@ async def test_an_unlock_in_a_call_is_logged_with_its_method(
 ):
     await send_unlock(resident_socket, connected_call)
 
-    [event] = await factory.list_rows(UnlockEvent)
+    [event] = await list_settled_events(factory)
     assert (event.method, event.result) == ("call", "success")
 
 

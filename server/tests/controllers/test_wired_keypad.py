@@ -73,8 +73,8 @@ async def test_reconnection_does_not_lift_an_offline_lockout(door, code, factory
 async def test_no_code_works_offline_once_the_setting_is_off(
     door, code, factory, client, building, manager
 ):
-    settings = {"language": "en", "privacyContact": None, "offlineCodesEnabled": False}
-    await client.put(f"/buildings/{building.id}/settings", headers=manager.headers, json=settings)
+    changes = {"offlineCodesEnabled": False}
+    await client.patch(f"/buildings/{building.id}/settings", headers=manager.headers, json=changes)
     await wait_until(lambda: door.read_cache() is None)
     await door.drop_connection()
 

@@ -6,11 +6,12 @@ from uuid import uuid4
 from dev.door_simulator.simulated_door import SimulatedDoor
 from perron.models.call import Call
 from perron.models.entry_point import EntryPoint
-from perron.models.unlock_event import UnlockEvent, UnlockResult
+from perron.models.unlock_event import UnlockResult
 from tests.production.cluster import UNLOCK_TIMEOUT_SECONDS
 from tests.support.calls import start_call
 from tests.support.factory import Factory, UserLogin
 from tests.support.socket_client import RecordingSocket
+from tests.support.unlocks import list_settled_events
 from tests.support.waiting import wait_until
 
 RECOVERY_TIMEOUT_SECONDS = 60
@@ -47,7 +48,8 @@ class Entrance:
         return call
 
     async def list_openings(self):
-        return await self.factory.list_rows(UnlockEvent, UnlockEvent.result == UnlockResult.SUCCESS)
+        events = await list_settled_events(self.factory)
+        return [event for event in events if event.result == UnlockResult.SUCCESS]
 
     async def is_door_ready(self):
         is_online = self.door.is_online and (await self.factory.reload_row(self.entry_point)).online
