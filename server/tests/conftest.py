@@ -31,11 +31,12 @@ def migrated_database_url():
 
 
 @pytest.fixture
-def database_url(migrated_database_url):
+async def database_url(migrated_database_url):
     """The address of a migrated database with no rows."""
     tables = reversed(load_metadata().sorted_tables)
-    with psycopg.connect(migrated_database_url) as connection:
-        connection.execute(";".join(f"DELETE FROM {table.name}" for table in tables))
+    # A blocking call would deadlock with a socket handler that the previous test left running.
+    async with await psycopg.AsyncConnection.connect(migrated_database_url) as connection:
+        await connection.execute(";".join(f"DELETE FROM {table.name}" for table in tables))
     return migrated_database_url
 
 
