@@ -66,9 +66,9 @@ export function createCallsModule(
   });
 
   platform.callAlert.onAction(action => dispatcher.handleAlertAction(action));
-  platform.pushGateway.onMessage(({ type, callId }) => {
+  platform.pushGateway.onMessage(async ({ type, callId }) => {
     if (type === 'call') {
-      void dispatcher.confirmAlert(callId);
+      await dispatcher.confirmAlert(callId);
     }
   });
   platform.appLifecycle.onForegroundChange(isForeground => {
