@@ -1,8 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { StubbedError } from '../fakes/httpServer';
 import { renderConnectedPhone, renderRingingPhone } from '../support/calls';
-import type { AppOptions } from '../support/renderApp';
 import { pressButton } from '../support/interactions';
+import type { AppOptions } from '../support/renderApp';
 
 const WITHOUT_MICROPHONE: AppOptions = {
   arrange: ({ platform }) => platform.callMedia.deniedKinds.add('audio'),

@@ -2,8 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 import type { CallStartRequest } from '../../src/domain/api';
 import { buildKioskCall } from '../factories/calls';
 import { StubbedError } from '../fakes/httpServer';
-import type { AppOptions } from '../support/renderApp';
 import { pressButton } from '../support/interactions';
+import type { AppOptions } from '../support/renderApp';
 import { advanceTime, renderKiosk } from '../support/renderKiosk';
 
 const CURRENT_CALL_ROUTE = 'GET /kiosk/calls/current';

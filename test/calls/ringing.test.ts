@@ -9,8 +9,8 @@ import {
   stubCall,
 } from '../support/calls';
 import { registerCleanup } from '../support/cleanup';
-import { renderApp, startApp } from '../support/renderApp';
 import { pressButton } from '../support/interactions';
+import { renderApp, startApp } from '../support/renderApp';
 
 test('a ringing phone captures nothing of the resident', async () => {
   const { platform } = await renderRingingPhone();

@@ -4,8 +4,8 @@ import { KioskMedia } from '../../src/infrastructure/calls/kioskMedia';
 import { buildSignedCall } from '../factories/calls';
 import { createFakePlatform } from '../fakes/platform';
 import type { FakeServer } from '../fakes/server';
-import { type AppOptions, renderApp } from './renderApp';
 import { pressButton } from './interactions';
+import { type AppOptions, renderApp } from './renderApp';
 
 export const CURRENT_CALLS_ROUTE = 'GET /me/calls/current';
 

@@ -65,7 +65,7 @@ export const test = deviceTest.extend<CallFixtures>({
         .getByRole('button', { name: t('calls.actions.answer') })
         .click();
       await expect(
-        callScreen.getByRole('button', { name: t('calls.unlock.action') }),
+        callScreen.getByRole('button', { name: t('home.unlock.action') }),
       ).toBeVisible();
     }),
 

@@ -74,7 +74,7 @@ export class IncomingCall {
     }
     const { platform, service, call } = this.options;
     const reply = service.answerCall(call.callId);
-    this.media.prepareMicrophone();
+    void this.media.openMicrophone();
     void platform.callAlert.reportAnswered(call.callId);
     this.updateState({ phase: 'answering', hasAnswerFailed: false });
     await reply.then(

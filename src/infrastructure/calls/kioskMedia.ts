@@ -7,7 +7,11 @@ import type { Unsubscribe } from '../../domain/platform/subscription';
 import type { Platform } from '../platform';
 import type { KioskKeyExchange } from './callKeys';
 import { type CaptureDevice, createCaptureDevice } from './captureDevice';
-import { type MediaFailure, PeerSession } from './peerSession';
+import {
+  type ConnectionStatus,
+  type MediaFailure,
+  PeerSession,
+} from './peerSession';
 import type { SharedCamera } from './sharedCamera';
 
 /** Each preview has an encoder of its own, and more would overload a tablet. */
@@ -16,7 +20,7 @@ const MAX_PREVIEW_COUNT = 4;
 export interface KioskMediaState {
   residentVideo: VideoStream | null;
   ownVideo: VideoStream | null;
-  isReconnecting: boolean;
+  connectionStatus: ConnectionStatus;
   isCameraDenied: boolean;
   isMicrophoneDenied: boolean;
 }
@@ -24,7 +28,7 @@ export interface KioskMediaState {
 export const INITIAL_KIOSK_MEDIA_STATE: KioskMediaState = {
   residentVideo: null,
   ownVideo: null,
-  isReconnecting: false,
+  connectionStatus: 'connecting',
   isCameraDenied: false,
   isMicrophoneDenied: false,
 };
@@ -166,15 +170,8 @@ export class KioskMedia {
     session.setLocalTrack('audio', capture?.track ?? null);
   }
 
-  private showSession({
-    remoteVideo,
-    hasEverConnected,
-    isConnected,
-  }: PeerSession) {
-    this.updateState({
-      residentVideo: remoteVideo,
-      isReconnecting: hasEverConnected && !isConnected,
-    });
+  private showSession({ remoteVideo, status }: PeerSession) {
+    this.updateState({ residentVideo: remoteVideo, connectionStatus: status });
   }
 
   private updateState(changes: Partial<KioskMediaState>) {

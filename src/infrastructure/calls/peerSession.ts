@@ -19,7 +19,9 @@ import {
 
 export type MediaFailure = 'connection_lost' | 'verification_failed';
 
-export interface PeerSessionOptions {
+export type ConnectionStatus = 'connecting' | 'connected' | 'reconnecting';
+
+interface PeerSessionOptions {
   platform: { callMedia: CallMedia; backgroundTimer: BackgroundTimer };
   role: CallRole;
   settings: MediaSettings;
@@ -31,9 +33,8 @@ export interface PeerSessionOptions {
 
 /** The connection between a kiosk and one device, with its encrypted signalling. */
 export class PeerSession {
-  isConnected = false;
-  hasEverConnected = false;
-  isRemoteCameraEnabled: boolean;
+  status: ConnectionStatus = 'connecting';
+  private isRemoteCameraEnabled: boolean;
   private remoteStream: VideoStream | null = null;
   private cameraSequence = -1;
   private isAnswered = false;
@@ -65,8 +66,12 @@ export class PeerSession {
     options.key.catch(() => this.reportFailure('verification_failed'));
   }
 
+  get isConnected(): boolean {
+    return this.status === 'connected';
+  }
+
   get remoteVideo(): VideoStream | null {
-    return this.hasEverConnected && this.isRemoteCameraEnabled
+    return this.status !== 'connecting' && this.isRemoteCameraEnabled
       ? this.remoteStream
       : null;
   }
@@ -77,7 +82,10 @@ export class PeerSession {
 
   /** Every offer after the first restarts ICE. */
   sendOffer() {
-    this.enqueueOperation(() => this.negotiation.sendOffer());
+    this.enqueueOperation(async () => {
+ await this.negotiation.sendOffer();
+ await this.attachLocalTracks();
+ });
   }
 
   receiveSignal(signal: EncryptedSignal) {
@@ -94,8 +102,11 @@ export class PeerSession {
   }
 
   setLocalTrack(kind: MediaKind, track: MediaTrack | null) {
+    if (this.isClosed) {
+      return;
+    }
     this.localTracks.set(kind, track);
-    this.enqueueOperation(() => this.attachLocalTracks());
+    this.attachLocalTracks().catch(ignoreRecoverableError);
     if (kind === 'video' && this.isConnected) {
       this.sendCameraState();
     }
@@ -118,9 +129,8 @@ export class PeerSession {
   private async handleMessage(message: SignallingMessage, sequence: number) {
     switch (message.type) {
       case 'offer':
-        return this.negotiation
-          .acceptOffer(message.negotiationId, message.sdp)
-          .finally(() => this.attachLocalTracks());
+        await this.negotiation.acceptOffer(message.negotiationId, message.sdp);
+ return this.attachLocalTracks();
       case 'answer':
         return this.negotiation.acceptAnswer(
           message.negotiationId,
@@ -154,9 +164,8 @@ export class PeerSession {
     if (this.isClosed || isConnected === this.isConnected) {
       return;
     }
-    this.isConnected = isConnected;
+    this.status = isConnected ? 'connected' : 'reconnecting';
     if (isConnected) {
-      this.hasEverConnected = true;
       this.sendCameraState();
     }
     this.updateLossTimeout();

@@ -7,12 +7,17 @@ import type { Unsubscribe } from '../../domain/platform/subscription';
 import type { Platform } from '../platform';
 import { deriveResidentSignallingKey } from './callKeys';
 import { type CaptureDevice, createCaptureDevice } from './captureDevice';
-import { type MediaFailure, PeerSession } from './peerSession';
+import {
+  type ConnectionStatus,
+  type MediaFailure,
+  PeerSession,
+} from './peerSession';
 
 const OFFER_RETRY_INTERVAL_MS = 5000;
 
 export interface ResidentMediaState {
-  videoStatus: 'connecting' | 'live' | 'reconnecting' | 'unavailable';
+  connectionStatus: ConnectionStatus;
+  hasOfferTimedOut: boolean;
   visitorVideo: VideoStream | null;
   ownVideo: VideoStream | null;
   microphoneStatus: 'on' | 'muted' | 'denied';
@@ -21,7 +26,8 @@ export interface ResidentMediaState {
 }
 
 export const INITIAL_RESIDENT_MEDIA_STATE: ResidentMediaState = {
-  videoStatus: 'connecting',
+  connectionStatus: 'connecting',
+  hasOfferTimedOut: false,
   visitorVideo: null,
   ownVideo: null,
   microphoneStatus: 'on',
@@ -90,21 +96,26 @@ export class ResidentMedia {
     this.cancelOfferRetry?.();
     this.cancelOfferRetry = this.options.platform.backgroundTimer.startTimeout(
       () => {
-        if (this.state.videoStatus === 'connecting') {
-          this.updateState({ videoStatus: 'unavailable' });
-        }
+        this.updateState({ hasOfferTimedOut: true });
         this.renegotiateIfDisconnected();
       },
       OFFER_RETRY_INTERVAL_MS,
     );
   }
 
-  /** Opens the microphone without sending it, while the server decides who takes the call. */
-  prepareMicrophone() {
-    void this.microphone.openCapture();
+  /** The microphone is not sent until `startConversation`, when the server has granted the call. */
+  async openMicrophone() {
+    this.microphoneCapture = await this.microphone.openCapture();
+    if (this.microphoneCapture) {
+      this.setMuted(this.state.microphoneStatus === 'muted');
+      this.attachMicrophone();
+    } else {
+      this.updateState({ microphoneStatus: 'denied' });
+    }
   }
 
   releaseMicrophone() {
+    this.microphoneCapture = null;
     this.microphone.releaseCapture();
   }
 
@@ -115,8 +126,8 @@ export class ResidentMedia {
       this.renegotiateIfDisconnected();
     }
     this.startPreview().markAnswered();
+    this.attachMicrophone();
     this.options.platform.callAudio.startSession();
-    void this.attachMicrophone();
   }
 
   /** Starts the preview, and picks up a microphone permission granted in system settings. */
@@ -130,21 +141,7 @@ export class ResidentMedia {
       permission === 'granted' &&
       this.state.microphoneStatus === 'denied'
     ) {
-      await this.attachMicrophone();
-    }
-  }
-
-  private async attachMicrophone() {
-    const capture = await this.microphone.openCapture();
-    this.microphoneCapture = capture;
-    if (!capture) {
-      this.updateState({ microphoneStatus: 'denied' });
-      return;
-    }
-    capture.track.enabled = this.state.microphoneStatus !== 'muted';
-    this.session?.setLocalTrack('audio', capture.track);
-    if (this.state.microphoneStatus === 'denied') {
-      this.updateState({ microphoneStatus: 'on' });
+      await this.openMicrophone();
     }
   }
 
@@ -152,7 +149,7 @@ export class ResidentMedia {
     if (this.microphoneCapture) {
       this.microphoneCapture.track.enabled = !isMuted;
     }
-    if (this.state.microphoneStatus !== 'denied') {
+    if (this.microphoneCapture || this.state.microphoneStatus !== 'denied') {
       this.updateState({ microphoneStatus: isMuted ? 'muted' : 'on' });
     }
   }
@@ -186,26 +183,24 @@ export class ResidentMedia {
     this.isClosed = true;
     this.cancelOfferRetry?.();
     this.session?.close();
-    this.microphone.releaseCapture();
+    this.releaseMicrophone();
     this.camera.releaseCapture();
     if (this.isAnswered) {
       this.options.platform.callAudio.stopSession();
     }
   }
 
-  private handleSessionChange({
-    isConnected,
-    hasEverConnected,
-    remoteVideo,
-  }: PeerSession) {
-    if (isConnected) {
+  private attachMicrophone() {
+    if (this.isAnswered && this.microphoneCapture) {
+      this.session?.setLocalTrack('audio', this.microphoneCapture.track);
+    }
+  }
+
+  private handleSessionChange({ status, remoteVideo }: PeerSession) {
+    const hasStatusChanged = status !== this.state.connectionStatus;
+    this.updateState({ connectionStatus: status, visitorVideo: remoteVideo });
+    if (hasStatusChanged) {
       this.cancelOfferRetry?.();
-      this.updateState({
-        visitorVideo: remoteVideo,
-        videoStatus: remoteVideo ? 'live' : 'unavailable',
-      });
-    } else if (hasEverConnected && this.state.videoStatus !== 'reconnecting') {
-      this.updateState({ videoStatus: 'reconnecting' });
       this.renegotiateIfDisconnected();
     }
   }

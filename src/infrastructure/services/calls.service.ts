@@ -12,17 +12,16 @@ export type CallsService = ReturnType<typeof createCallsService>;
 
 export function createCallsService(client: HttpClient, socket: SocketClient) {
   /** On a cold start, a notification's Answer or Decline arrives while the socket is still connecting. */
-  function waitForConnectionAttempt(): Promise<void> {
-    return new Promise(resolve => {
-      if (socket.getStatus() !== 'connecting') {
-        resolve();
-        return;
-      }
-      const unsubscribe = socket.onStatusChange(() => {
-        unsubscribe();
-        resolve();
+  async function sendWhenReady<Reply>(sendRequest: () => Promise<Reply>) {
+    if (socket.getStatus() === 'connecting') {
+      await new Promise<void>(resolve => {
+        const unsubscribe = socket.onStatusChange(() => {
+          unsubscribe();
+          resolve();
+        });
       });
-    });
+    }
+    return sendRequest();
   }
 
   return {
@@ -36,15 +35,14 @@ export function createCallsService(client: HttpClient, socket: SocketClient) {
     unlockDoor: (callId: string, request: UnlockRequest) =>
       socket.request('call:unlock', { ...request, callId }),
 
-    async answerCall(callId: string) {
-      await waitForConnectionAttempt();
-      return socket.request('call:answer', { callId });
-    },
+    answerCall: (callId: string) =>
+      sendWhenReady(() => socket.request('call:answer', { callId })),
 
     /** Never rejects: if the request is lost, the call ends at its deadline. */
     async declineCall(callId: string) {
-      await waitForConnectionAttempt();
-      await socket.request('call:decline', { callId }).catch(() => {});
+      await sendWhenReady(() =>
+        socket.request('call:decline', { callId }),
+      ).catch(() => {});
     },
 
     /** Never rejects: if the request is lost, the peer's loss timeout ends the call. */

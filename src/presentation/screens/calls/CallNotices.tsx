@@ -22,8 +22,8 @@ export function CallNotices({ call }: { call: IncomingCallState }) {
       {unlock.status === 'failed' && (
         <CallNotice
           icon="error"
-          title={t(`calls.unlock.${unlock.failure}.title`)}
-          message={t(`calls.unlock.${unlock.failure}.message`)}
+          title={t(`home.unlock.failure.${unlock.failure}`)}
+          message={t('calls.unlock.failureHint')}
         />
       )}
       {call.hasKioskKeyChanged && (
@@ -40,14 +40,15 @@ export function CallNotices({ call }: { call: IncomingCallState }) {
           message={t('calls.notices.answerFailed.message')}
         />
       )}
-      {call.media.microphoneStatus === 'denied' && (
-        <CallNotice
-          icon="mic-off"
-          title={t('calls.notices.microphone.title')}
-          message={t('calls.notices.microphone.message')}
-          action={createSettingsAction('microphone')}
-        />
-      )}
+      {call.phase === 'connected' &&
+        call.media.microphoneStatus === 'denied' && (
+          <CallNotice
+            icon="mic-off"
+            title={t('calls.notices.microphone.title')}
+            message={t('calls.notices.microphone.message')}
+            action={createSettingsAction('microphone')}
+          />
+        )}
       {call.media.cameraStatus === 'denied' && (
         <CallNotice
           icon="videocam-off"

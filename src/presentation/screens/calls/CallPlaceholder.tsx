@@ -52,10 +52,20 @@ export function CallPlaceholder({ call }: { call: IncomingCallState }) {
   if (endReason) {
     return <OutcomeMessage outcome={getOutcome(endReason, isAnswered)} />;
   }
+  if (media.connectionStatus === 'reconnecting') {
+    return (
+      <Message
+        title={t('calls.video.paused')}
+        message={t('calls.video.pausedHint')}
+      >
+        <IconTile icon="pause" tone="neutral" shape="circle" size={TILE_SIZE} />
+      </Message>
+    );
+  }
   if (media.visitorVideo) {
     return null;
   }
-  if (media.videoStatus === 'connecting') {
+  if (media.connectionStatus === 'connecting' && !media.hasOfferTimedOut) {
     return (
       <Message
         title={t('calls.visitorAt', { building: call.buildingName })}

@@ -26,6 +26,8 @@ export function CallScreen({ call }: { call: IncomingCallState }) {
   const { calls } = useContainer();
   const { callId, phase, media } = call;
   const isEnded = phase === 'ended';
+  // A frozen frame is hidden, because someone else may be at the door by now.
+  const isLive = !isEnded && media.connectionStatus === 'connected';
 
   useEffect(() => {
     // An open keyboard would cover Answer, and Back would change the screen under the call.
@@ -46,7 +48,7 @@ export function CallScreen({ call }: { call: IncomingCallState }) {
     >
       <StatusBar barStyle="light-content" />
       <CallBackdrop
-        video={isEnded ? null : media.visitorVideo}
+        video={isLive ? media.visitorVideo : null}
         videoLabel={t('calls.video.visitor')}
       />
       <SafeAreaView style={styles.content}>
@@ -64,7 +66,7 @@ export function CallScreen({ call }: { call: IncomingCallState }) {
         </View>
         <ScrollView bounces={false} contentContainerStyle={styles.body}>
           <CallPlaceholder call={call} />
-          {!isEnded && media.ownVideo && (
+          {isLive && media.ownVideo && (
             <OwnVideo stream={media.ownVideo} style={styles.ownVideo} />
           )}
           {!isEnded && <CallNotices call={call} />}

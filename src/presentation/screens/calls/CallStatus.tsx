@@ -9,11 +9,7 @@ function getAnnouncement(
   { phase, media, kioskName }: IncomingCallState,
 ) {
   if (phase === 'connected') {
-    return t(
-      media.videoStatus === 'reconnecting'
-        ? 'calls.status.reconnecting'
-        : 'calls.status.connected',
-    );
+    return t(`calls.status.${media.connectionStatus}`);
   }
   return phase === 'ringing' ? t('calls.callFrom', { kiosk: kioskName }) : null;
 }
@@ -21,7 +17,6 @@ function getAnnouncement(
 export function CallStatus({ call }: { call: IncomingCallState }) {
   const { t } = useTranslation();
   const { phase, connectedAtMs, media } = call;
-  const isReconnecting = media.videoStatus === 'reconnecting';
   useAnnouncement(getAnnouncement(t, call));
 
   if (phase === 'ended') {
@@ -31,14 +26,14 @@ export function CallStatus({ call }: { call: IncomingCallState }) {
     return (
       <ConnectionPill
         connectedAtMs={connectedAtMs}
-        isReconnecting={isReconnecting}
+        status={media.connectionStatus}
       />
     );
   }
-  if (phase === 'answering' || isReconnecting) {
+  if (phase === 'answering') {
     return <StatusPill icon="sync" label={t('calls.status.connecting')} />;
   }
-  return media.videoStatus === 'live' ? (
+  return media.visitorVideo && media.connectionStatus === 'connected' ? (
     <StatusPill label={t('calls.status.live')} />
   ) : (
     <StatusPill icon="visibility-off" label={t('calls.status.private')} />

@@ -18,7 +18,7 @@ export function CallUnlockButton({ callId }: { callId: string }) {
   const isUnlocking = unlock.status === 'unlocking';
   return (
     <Button
-      label={t(isUnlocking ? 'calls.unlock.unlocking' : 'calls.unlock.action')}
+      label={t(isUnlocking ? 'home.unlock.unlocking' : 'home.unlock.action')}
       icon="lock-open"
       variant="inverse"
       size="large"
@@ -36,13 +36,13 @@ export function CallUnlockButton({ callId }: { callId: string }) {
 function DoorOpenStatus({ locksAtMs }: { locksAtMs: number }) {
   const { t } = useTranslation();
   const seconds = useCountdown(locksAtMs);
-  useAnnouncement(t('calls.unlock.open'));
+  useAnnouncement(t('home.unlock.open'));
 
   return (
     <View role="status" style={[styles.inset, styles.doorOpen]}>
       <Icon name="check-circle" color="white" />
       <AppText variant="subtitle" color="white" style={styles.label}>
-        {t('calls.unlock.open')}
+        {t('home.unlock.open')}
       </AppText>
       <AppText aria-hidden variant="headline" color="white">
         {t('calls.unlock.countdown', { seconds: Math.max(1, seconds) })}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import type { KioskMediaState } from '../../../infrastructure/calls/kioskMedia';
 import type { OutgoingCallState } from '../../../infrastructure/calls/outgoingCall';
 import { AppText, Button } from '../../components';
 import { FIXED_COLORS, RADIUS, SPACING } from '../../constants';
@@ -13,6 +14,16 @@ import { KioskCallAvatar } from './KioskCallAvatar';
 import { OwnVideo } from './OwnVideo';
 import { ConnectionPill } from './StatusPill';
 
+function getDeniedDevices({
+  isCameraDenied,
+  isMicrophoneDenied,
+}: KioskMediaState) {
+  if (isCameraDenied) {
+    return isMicrophoneDenied ? 'both' : 'camera';
+  }
+  return isMicrophoneDenied ? 'microphone' : null;
+}
+
 interface KioskCallViewProps {
   call: OutgoingCallState;
   title: string;
@@ -24,6 +35,7 @@ export function KioskCallView({ call, title, onHangUp }: KioskCallViewProps) {
   const { inset, isCompact } = useKioskLayout();
   const { connectedAtMs, residentName, media } = call;
   const isCalling = connectedAtMs === null;
+  const deniedDevices = getDeniedDevices(media);
   const heading = isCalling
     ? t('calls.kiosk.calling', { name: title })
     : residentName ?? title;
@@ -36,7 +48,7 @@ export function KioskCallView({ call, title, onHangUp }: KioskCallViewProps) {
         videoLabel={t('calls.video.resident')}
       />
       <SafeAreaView style={styles.content}>
-        <KioskHeader />
+        <KioskHeader title={media.residentVideo ? heading : undefined} />
         <ScrollView
           contentContainerStyle={[
             styles.body,
@@ -45,53 +57,44 @@ export function KioskCallView({ call, title, onHangUp }: KioskCallViewProps) {
           ]}
         >
           {!media.residentVideo && (
-            <KioskCallAvatar isCalling={isCalling} name={residentName} />
+            <>
+              <KioskCallAvatar isCalling={isCalling} name={residentName} />
+              <AppText
+                role="heading"
+                variant={isCompact ? 'title' : 'kioskTitle'}
+                color="white"
+                align="center"
+              >
+                {heading}
+              </AppText>
+            </>
           )}
-          <AppText
-            role="heading"
-            variant={isCompact ? 'title' : 'kioskTitle'}
-            color="white"
-            align="center"
-          >
-            {heading}
-          </AppText>
-          {isCalling ? (
+          {isCalling && !deniedDevices && (
             <AppText
               variant={isCompact ? 'kioskCaption' : 'kioskBody'}
               color="textSecondary"
               align="center"
             >
-              {t(
-                media.isCameraDenied
-                  ? 'calls.kiosk.waitHint'
-                  : 'calls.kiosk.cameraHint',
-              )}
+              {t('calls.kiosk.cameraHint')}
             </AppText>
-          ) : (
+          )}
+          {!isCalling && (
             <ConnectionPill
               connectedAtMs={connectedAtMs}
-              isReconnecting={media.isReconnecting}
+              status={media.connectionStatus}
               isLarge
             />
           )}
-          <View style={styles.notices}>
-            {media.isCameraDenied && (
+          {deniedDevices && (
+            <View style={styles.notice}>
               <CallNotice
-                icon="videocam-off"
-                title={t('calls.notices.camera.title')}
-                message={t('calls.kiosk.cameraDenied')}
+                icon={media.isCameraDenied ? 'videocam-off' : 'mic-off'}
+                title={t(`calls.kiosk.denied.${deniedDevices}.title`)}
+                message={t(`calls.kiosk.denied.${deniedDevices}.message`)}
                 isLarge
               />
-            )}
-            {media.isMicrophoneDenied && (
-              <CallNotice
-                icon="mic-off"
-                title={t('calls.notices.microphone.title')}
-                message={t('calls.kiosk.microphoneDenied')}
-                isLarge
-              />
-            )}
-          </View>
+            </View>
+          )}
         </ScrollView>
         <View
           style={[
@@ -127,14 +130,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.md,
+    paddingBottom: SPACING.lg,
   },
   bodyOverVideo: { justifyContent: 'flex-end' },
-  notices: {
-    width: '100%',
-    maxWidth: 520,
-    gap: SPACING.sm,
-    paddingVertical: SPACING.sm,
-  },
+  notice: { width: '100%', maxWidth: 520 },
   footer: { alignItems: 'center' },
   hangUpButton: { minWidth: 240, minHeight: 72, borderRadius: RADIUS.full },
   ownVideo: {

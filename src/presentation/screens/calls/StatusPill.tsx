@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { ConnectionStatus } from '../../../infrastructure/calls/peerSession';
 import { AppText, Icon, StatusDot } from '../../components';
 import {
   FIXED_COLORS,
@@ -45,23 +46,23 @@ export function StatusPill({ label, icon, isLarge = false }: StatusPillProps) {
 
 interface ConnectionPillProps {
   connectedAtMs: number;
-  isReconnecting: boolean;
+  status: ConnectionStatus;
   isLarge?: boolean;
 }
 
 export function ConnectionPill({
   connectedAtMs,
-  isReconnecting,
+  status,
   isLarge,
 }: ConnectionPillProps) {
   const { t } = useTranslation();
   const elapsedMs = Math.max(0, useCurrentTime(SECOND_MS) - connectedAtMs);
   const duration = formatDuration(Math.floor(elapsedMs / SECOND_MS));
 
-  return isReconnecting ? (
+  return status !== 'connected' ? (
     <StatusPill
       icon="sync"
-      label={t('calls.status.reconnecting')}
+      label={t(`calls.status.${status}`)}
       isLarge={isLarge}
     />
   ) : (
