@@ -83,9 +83,9 @@ export class PeerSession {
   /** Every offer after the first restarts ICE. */
   sendOffer() {
     this.enqueueOperation(async () => {
- await this.negotiation.sendOffer();
- await this.attachLocalTracks();
- });
+      await this.negotiation.sendOffer();
+      await this.attachLocalTracks();
+    });
   }
 
   receiveSignal(signal: EncryptedSignal) {
@@ -130,7 +130,7 @@ export class PeerSession {
     switch (message.type) {
       case 'offer':
         await this.negotiation.acceptOffer(message.negotiationId, message.sdp);
- return this.attachLocalTracks();
+        return this.attachLocalTracks();
       case 'answer':
         return this.negotiation.acceptAnswer(
           message.negotiationId,
