@@ -1,7 +1,8 @@
 import path from 'node:path';
 import { defineConfig } from 'vite';
 import { PREVIEW_PATH } from './browser/deviceOptions';
-import { getLocalUrl, HOST, readPorts } from './scripts/ports';
+import { HOST, readPorts } from './scripts/ports';
+import { createProxyTargets } from './scripts/proxyTargets';
 import { workletsPlugin } from './vite/workletsPlugin.mjs';
 
 // The `.web` extensions select the browser builds that libraries publish.
@@ -22,20 +23,6 @@ const rolldownOptions = {
   shimMissingExports: true,
 };
 const ports = readPorts();
-const serverOptions = {
-  host: HOST,
-  port: ports.PREVIEW_PORT,
-  strictPort: true,
-  // With one origin for every service, the API needs no CORS headers.
-  proxy: {
-    '/dev/': { target: getLocalUrl(ports.TOOLS_PORT) },
-    '/simulator/': { target: getLocalUrl(ports.DOOR_PORT) },
-    [`^(?!${PREVIEW_PATH}|/$)`]: {
-      target: getLocalUrl(ports.API_PORT),
-      ws: true,
-    },
-  },
-};
 
 export default defineConfig(({ mode }) => ({
   base: PREVIEW_PATH,
@@ -71,6 +58,10 @@ export default defineConfig(({ mode }) => ({
       input: [path.resolve('dev/index.html'), path.resolve('dev/device.html')],
     },
   },
-  server: serverOptions,
-  preview: serverOptions,
+  server: {
+    host: HOST,
+    port: ports.PREVIEW_PORT,
+    strictPort: true,
+    proxy: createProxyTargets(ports),
+  },
 }));

@@ -35,9 +35,7 @@ export function runStorageCommand(name: string, environment?: Environment) {
   return stdout.trim();
 }
 
-/** `viteCommand` is `dev` to serve the sources, or `preview` to serve the static build. */
 export function createServiceCommands(
-  viteCommand: 'dev' | 'preview',
   ports: Ports,
   environment?: Environment,
 ): ConcurrentlyCommandInput[] {
@@ -52,19 +50,12 @@ export function createServiceCommands(
     tools: `${uvicorn} --port ${ports.TOOLS_PORT} dev.tools.app:app`,
     door: `dev.door_simulator --port ${ports.DOOR_PORT} --server-url ${apiUrl}`,
   };
-  return [
-    ...Object.entries(pythonModules).map(([name, module]) => ({
-      name,
-      command: `"${PYTHON_PATH}" -m ${module}`,
-      cwd: path.resolve('server'),
-      env,
-    })),
-    {
-      name: 'preview',
-      command: `node_modules/.bin/vite ${viteCommand} dev`,
-      env,
-    },
-  ];
+  return Object.entries(pythonModules).map(([name, module]) => ({
+    name,
+    command: `"${PYTHON_PATH}" -m ${module}`,
+    cwd: path.resolve('server'),
+    env,
+  }));
 }
 
 async function isResponding(url: string): Promise<boolean> {

@@ -35,12 +35,13 @@ async function startDevelopment() {
   runStorageCommand('prepare-storage');
 
   mkdirSync('build', { recursive: true });
+  const previewCommand = { name: 'preview', command: 'vite serve dev' };
   const metroCommand = {
     name: 'metro',
     command: `react-native start --host ${HOST} --port ${ports.METRO_PORT} --no-interactive > build/metro.log`,
   };
   const services = concurrently(
-    [...createServiceCommands('dev', ports), metroCommand],
+    [...createServiceCommands(ports), previewCommand, metroCommand],
     {
       killOthersOn: ['failure'],
       prefixColors: ['auto'],

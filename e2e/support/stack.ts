@@ -18,6 +18,7 @@ import {
   stopServices,
   waitForServices,
 } from '../../dev/scripts/services';
+import { startStaticServer } from './staticServer';
 
 // Every test connects from the same address.
 const ADDRESS_RATE_LIMITS = {
@@ -48,13 +49,15 @@ export async function startStack(logPath: string, settings?: Environment) {
     SNAPSHOT_STORAGE_URL: pathToFileURL(snapshotDirectory).href,
   };
   const ports = await findFreePorts();
+  const stopStaticServer = await startStaticServer(ports);
   mkdirSync(path.dirname(logPath), { recursive: true });
-  const services = concurrently(
-    createServiceCommands('preview', ports, environment),
-    { outputStream: createWriteStream(logPath), prefixColors: false },
-  );
+  const services = concurrently(createServiceCommands(ports, environment), {
+    outputStream: createWriteStream(logPath),
+    prefixColors: false,
+  });
 
   async function stopStack() {
+    stopStaticServer();
     await stopServices(services);
     runStorageCommand('remove-storage', environment);
     rmSync(snapshotDirectory, { recursive: true, force: true });

@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import type { AlertRead } from '../../src/domain/api';
-import type { FakeServer } from '../fakes/server';
 import { buildAlertSummary } from '../factories/alerts';
+import type { FakeServer } from '../fakes/server';
 import { type AppOptions, renderApp } from '../support/renderApp';
 
 export const LIST_ROUTE = 'GET /buildings/:id/alerts';
