@@ -1,7 +1,6 @@
 """Selection of the devices that a notification is for."""
 
 from typing import NamedTuple
-from uuid import UUID
 
 from sqlalchemy import ColumnElement
 from sqlmodel import and_, col, func, select
