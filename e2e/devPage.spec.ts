@@ -51,7 +51,6 @@ test('a visitor calls, and a resident sees them, answers and opens the door', as
     await kiosk.getByRole('button', { name: 'M. Chen' }).click();
     await expectMovingVideo(phone);
     await expectMovingVideo(secondPhone);
-    await page.screenshot({ path: '/tmp/preview-ring.png' });
   });
 
   await test.step('an answer stops the other phone', async () => {
@@ -67,7 +66,6 @@ test('a visitor calls, and a resident sees them, answers and opens the door', as
       .getByRole('button', { name: 'Unlock' })
       .click();
     await expect(doorStatus).toContainText('Unlocked');
-    await page.screenshot({ path: '/tmp/preview-open.png' });
     await expect(doorStatus).toContainText('Locked');
     const [door] = await doors.listDoors();
     expect(door.pulseCount).toBe(1);

@@ -35,15 +35,19 @@ export const serverTest = baseTest.extend<ServerFixtures>({
   variant: [VARIANTS.light, { option: true }],
   serverSettings: [undefined, { option: true }],
 
-  stack: async ({ serverSettings }, provide, testInfo) => {
-    if (!serverSettings) {
-      return provide(JSON.parse(process.env.SHARED_STACK!));
-    }
-    const logPath = testInfo.outputPath('services.log');
-    const { stopStack, ...stack } = await startStack(logPath, serverSettings);
-    await provide(stack);
-    await stopStack();
-  },
+  stack: [
+    async ({ serverSettings }, provide, testInfo) => {
+      if (!serverSettings) {
+        return provide(JSON.parse(process.env.SHARED_STACK!));
+      }
+      const logPath = testInfo.outputPath('services.log');
+      const { stopStack, ...stack } = await startStack(logPath, serverSettings);
+      await provide(stack);
+      await stopStack();
+    },
+    // A timeout of its own keeps the services' start-up out of the test's.
+    { timeout: 180_000 },
+  ],
 
   baseURL: ({ stack }, provide) => provide(stack.origin),
   t: ({ variant }, provide) => provide(createI18n(variant.language).t),
