@@ -40,6 +40,12 @@ test('tablet pairing', async ({ openDevice, captureScreen, t }) => {
   await captureScreen(tablet, 'kiosk-pairing-failed');
 });
 
+test('pairing opened on a phone', async ({ openPhone, captureScreen, t }) => {
+  const phone = await openPhone();
+  await showPairingCode(phone, t('auth.setUpKiosk'));
+  await captureScreen(phone, 'kiosk-pairing-on-phone');
+});
+
 test('kiosk idle and privacy', async ({
   building,
   openKiosk,

@@ -1,10 +1,5 @@
 import { expect, MANAGER_PIN, POPULATED_BUILDING, test } from '../support';
-import {
-  getButton,
-  openKiosksTab,
-  pressDigits,
-  showPairingCode,
-} from '../support/kiosk';
+import { getButton, openKiosksTab, showPairingCode } from '../support/kiosk';
 
 test('pairing steps', async ({
   createBuilding,
@@ -79,12 +74,17 @@ test('kiosk list and detail', async ({
   });
   await offlineTablet.close();
   await openKiosk(building);
-  const lockedTablet = await openKiosk(building, {
+  await openKiosk(building, {
     entryPointId: parking.id,
     permissions: { camera: 'blocked' },
   });
-  await getButton(lockedTablet, t('kiosk.enterCode')).click();
-  await pressDigits(lockedTablet, '111111'.repeat(5));
+  await database.insertRows('keypad_states', [
+    {
+      entry_point_id: parking.id,
+      failure_times: [],
+      locked_until: new Date(Date.now() + 900_000),
+    },
+  ]);
   await database.updateRows(
     'kiosks',
     { entry_point_id: parcelRoom.id },
@@ -112,7 +112,8 @@ test('kiosk list and detail', async ({
 
   await getButton(phone, t('common.save')).click();
   await getRow(t('kioskManager.pin.change')).click();
-  await phone.getByLabel(t('kiosk.pin.title')).fill('975310');
+  await phone.getByLabel(t('kiosk.pin.title')).click();
+  await phone.keyboard.type('975310');
   await captureScreen(phone, 'manager-kiosk-change-pin');
 
   await getButton(phone, t('common.save')).click();

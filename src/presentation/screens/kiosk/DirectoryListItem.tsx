@@ -11,6 +11,7 @@ import {
   type ThemeColors,
 } from '../../constants';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
+import { useKioskLayout } from './useKioskLayout';
 
 export function getRowTitle(
   t: TFunction,
@@ -30,6 +31,7 @@ interface DirectoryListItemProps {
 export function DirectoryListItem({ row, onPress }: DirectoryListItemProps) {
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
+  const { isPhoneWidth } = useKioskLayout();
   const title = getRowTitle(t, row);
 
   return (
@@ -50,12 +52,14 @@ export function DirectoryListItem({ row, onPress }: DirectoryListItemProps) {
       <AppText variant="kioskBodyStrong" style={styles.title}>
         {title}
       </AppText>
-      <View style={styles.callPill}>
-        <Icon name="videocam" color="brandDark" />
-        <AppText variant="subtitle" color="brandDark">
-          {t('kiosk.directory.call')}
-        </AppText>
-      </View>
+      {!isPhoneWidth && (
+        <View style={styles.callPill}>
+          <Icon name="videocam" color="brandDark" />
+          <AppText variant="subtitle" color="brandDark">
+            {t('kiosk.directory.call')}
+          </AppText>
+        </View>
+      )}
     </Touchable>
   );
 }

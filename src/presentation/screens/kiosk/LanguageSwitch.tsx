@@ -1,22 +1,27 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../components';
-import { FIXED_COLORS, RADIUS } from '../../constants';
+import { Button, IconButton } from '../../components';
+import { FIXED_COLORS, RADIUS, TOUCH_TARGET } from '../../constants';
 import { LANGUAGE_NAMES } from '../../i18n';
+import { useKioskLayout } from './useKioskLayout';
 
 export function LanguageSwitch() {
   const { i18n } = useTranslation();
+  const { isPhoneWidth } = useKioskLayout();
   const otherLanguage = i18n.language === 'fr' ? 'en' : 'fr';
-  return (
-    <Button
-      label={LANGUAGE_NAMES[otherLanguage]}
-      accessibilityLanguage={otherLanguage}
-      icon="language"
-      variant="overlay"
-      size="large"
-      onPress={() => i18n.changeLanguage(otherLanguage)}
-      style={styles.button}
-    />
+  const buttonProps = {
+    label: LANGUAGE_NAMES[otherLanguage],
+    accessibilityLanguage: otherLanguage,
+    icon: 'language',
+    variant: 'overlay',
+    onPress: () => i18n.changeLanguage(otherLanguage),
+    style: styles.button,
+  } as const;
+
+  return isPhoneWidth ? (
+    <IconButton {...buttonProps} size={TOUCH_TARGET.kiosk} />
+  ) : (
+    <Button {...buttonProps} size="large" />
   );
 }
 

@@ -25,6 +25,7 @@ export function PairingCode({ code, remainingSeconds }: PairingCodeProps) {
             aria-label={t('kiosk.pairing.code', { code: spellDigitCode(code) })}
             variant={isCompact ? 'kioskHeadline' : 'kioskDisplay'}
             color="brandDark"
+            allowFontScaling={false}
             style={styles.digits}
           >
             {formatDigitCode(code)}

@@ -43,7 +43,7 @@ export function UnavailablePanel() {
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: SPACING.xs },
+  panel: { gap: SPACING.sm },
   regularPanel: { padding: SPACING.xxl },
   status: {
     flexDirection: 'row',
