@@ -8,13 +8,19 @@ test('the access log and its filters', async ({ captureState, phone, t }) => {
     .getByText(t('manager.accessLog.result.success'), { exact: true })
     .first()
     .waitFor();
-  await captureState(phone, 'access-log', t('manager.accessLog.export'));
+  await captureState(phone, 'access-log', t('manager.accessLog.title'));
 
   await getButton(phone, t('manager.accessLog.allEntryPoints')).click();
   await captureState(phone, 'access-log-entry-points', 'Bike room');
 
   await phone.getByRole('radio', { name: 'Front lobby' }).click();
   await getButton(phone, t('manager.accessLog.period.last7Days')).click();
+  await captureState(
+    phone,
+    'access-log-periods',
+    t('manager.accessLog.period.custom'),
+  );
+
   await phone
     .getByRole('radio', { name: t('manager.accessLog.period.custom') })
     .click();

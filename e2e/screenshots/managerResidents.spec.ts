@@ -56,8 +56,8 @@ test('residents and the invitation form', async ({
   await getTextbox(phone, t('manager.residents.invitation.email')).fill(
     'lea@example',
   );
-  await getTextbox(phone, t('manager.unitField.label')).fill('408');
   await getButton(phone, t('manager.residents.invitation.send')).click();
+  await getTextbox(phone, t('manager.unitField.label')).fill('408');
   await captureState(
     phone,
     'resident-invite-error',

@@ -164,7 +164,7 @@ test('a credential is not shown a second time', async () => {
 
 test('the review banner opens the alerts that need review', async () => {
   await openConsoleTab('Entry points', {
-    'alerts/summary': buildAlertSummary({
+    'alert-summary': buildAlertSummary({
       needsReviewCount: 2,
       latestNeedingReview: buildAnomaly(),
     }),

@@ -29,7 +29,11 @@ async def list_residents(context: AppContext, building_id: UUID) -> list[Residen
     async with context.open_read_session() as session:
         residents = await load_residents(session, building_id)
     return sorted(
-        residents, key=lambda resident: (get_natural_sort_key(resident.unit_label), resident.email)
+        residents,
+        key=lambda resident: (
+            get_natural_sort_key(resident.unit_label),
+            resident.name or resident.email,
+        ),
     )
 
 

@@ -12,6 +12,7 @@ from perron.units.rules import get_label_key
 
 MAX_REPORTED_VALUE_LENGTH = 80
 LEADING_ZEROS_PATTERN = re.compile(r"^0+(?=\d)")
+UNIT_NUMBER_PATTERN = re.compile(r"[A-Za-z-]*\d[\w-]*")
 
 INVALID_CELL_KINDS = {
     Column.UNIT_LABEL: ImportProblemKind.UNIT_INVALID,
@@ -30,15 +31,24 @@ def parse_file(content: bytes) -> tuple[list[ResidentRow], list[ImportProblem]]:
     rows: list[ResidentRow] = []
     problems: list[ImportProblem] = []
     for raw_row in read_rows(content):
-        if raw_row.extra_cells:
-            kind = ImportProblemKind.EXTRA_CELL
-            problems.append(_build_problem(raw_row.row_number, kind, raw_row.extra_cells[0]))
+        if problem := _find_layout_problem(raw_row):
+            problems.append(problem)
             continue
         try:
             rows.append(_validate_row(raw_row))
         except ValidationError as error:
             problems.extend(_iterate_cell_problems(raw_row.row_number, error))
     return rows, problems
+
+
+def _find_layout_problem(row: RawRow) -> ImportProblem | None:
+    if row.extra_cells:
+        return _build_problem(row.row_number, ImportProblemKind.EXTRA_CELL, row.extra_cells[0])
+    # A note or a total below the table would otherwise become a unit.
+    label = row.cells.get(Column.UNIT_LABEL)
+    if label and len(row.cells) == 1 and not UNIT_NUMBER_PATTERN.fullmatch(label):
+        return _build_problem(row.row_number, ImportProblemKind.STRAY_TEXT, label)
+    return None
 
 
 def _validate_row(raw_row: RawRow) -> ResidentRow:

@@ -1,11 +1,14 @@
 """Rules for unit labels, directory names and the number of units."""
 
+import re
+
 from natsort import natsort_keygen, ns
 
 from perron.core.schemas import MAX_NAME_LENGTH
 from perron.units.errors import UnitLimitError
 
 MAX_UNITS = 5000
+TYPOGRAPHIC_DASH_PATTERN = re.compile(r"[\u2010-\u2015]")
 
 get_natural_sort_key = natsort_keygen(alg=ns.IGNORECASE)
 """Sorts `2` before `10`."""
@@ -13,7 +16,7 @@ get_natural_sort_key = natsort_keygen(alg=ns.IGNORECASE)
 
 def get_label_key(label: str) -> str:
     """Return a value that is equal for labels of the same unit, such as `12b` and `12B`."""
-    return label.casefold()
+    return TYPOGRAPHIC_DASH_PATTERN.sub("-", label.casefold())
 
 
 def derive_directory_name(label: str, resident_name: str | None) -> str:

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import type {
   AccessLogFilter,
   AccessLogPeriod,
@@ -74,23 +74,30 @@ export function AccessLogFilters({
   }
 
   return (
-    <View style={styles.filters}>
-      <Pill
-        isSelected
-        icon="event"
-        label={describePeriod(t, filter.period, now)}
-        onPress={() => setOpenSheet('period')}
-      />
-      <Pill
-        isSelected={selectedValue !== ALL_ENTRY_POINTS}
-        trailingIcon="expand-more"
-        // An alert can refer to an entry point that has since been deleted.
-        label={
-          options.find(({ value }) => value === selectedValue)?.label ??
-          t('manager.accessLog.oneEntryPoint')
-        }
-        onPress={() => setOpenSheet('entryPoint')}
-      />
+    <>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.scrollView}
+        contentContainerStyle={styles.pills}
+      >
+        <Pill
+          isSelected
+          icon="event"
+          label={describePeriod(t, filter.period, now)}
+          onPress={() => setOpenSheet('period')}
+        />
+        <Pill
+          isSelected={selectedValue !== ALL_ENTRY_POINTS}
+          trailingIcon="expand-more"
+          // An alert can refer to an entry point that has since been deleted.
+          label={
+            options.find(({ value }) => value === selectedValue)?.label ??
+            t('manager.accessLog.oneEntryPoint')
+          }
+          onPress={() => setOpenSheet('entryPoint')}
+        />
+      </ScrollView>
       <Sheet
         isVisible={openSheet === 'period'}
         title={t('manager.accessLog.period.title')}
@@ -110,10 +117,11 @@ export function AccessLogFilters({
         onChange={selectEntryPoint}
         onClose={closeSheet}
       />
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  filters: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  scrollView: { marginHorizontal: -SPACING.lg },
+  pills: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
 });

@@ -4,7 +4,7 @@ import type { AccessLogParameters } from '../../../../domain/accessLogFilter';
 import type { WallClock } from '../../../../domain/wallClock';
 import { usePlatform } from '../../../hooks/usePlatform';
 import { resolveLanguage } from '../../../i18n';
-import { ServerButton } from '../ServerButton';
+import { TabAction } from '../TabAction';
 import { useErrorToast } from '../useErrorToast';
 import { useManagerConsole } from '../useManagerConsole';
 
@@ -35,11 +35,10 @@ export function ExportButton({
   });
 
   return (
-    <ServerButton
+    <TabAction
       label={t('manager.accessLog.export')}
       icon="ios-share"
       variant="surface"
-      size="compact"
       isDisabled={isDisabled}
       isLoading={share.isPending}
       onPress={() => share.mutate()}

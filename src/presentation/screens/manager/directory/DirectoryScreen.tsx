@@ -7,7 +7,7 @@ import { EmptyDirectory } from '../EmptyDirectory';
 import { FormSheet } from '../FormSheet';
 import { ListSearch, NoSearchMatches } from '../ListSearch';
 import { ManagerTab } from '../ManagerTab';
-import { ServerButton } from '../ServerButton';
+import { TabAction } from '../TabAction';
 import { useManagerConsole } from '../useManagerConsole';
 import { useSearchMatches } from '../useSearchMatches';
 import { UnitForm } from './UnitForm';
@@ -30,12 +30,7 @@ export function DirectoryScreen() {
     <ManagerTab
       title={t('manager.tabs.directory')}
       action={
-        <ServerButton
-          label={t('common.add')}
-          icon="add"
-          size="compact"
-          onPress={addUnit}
-        />
+        <TabAction label={t('common.add')} icon="add" onPress={addUnit} />
       }
       toolbar={
         unitCount > 0 && (

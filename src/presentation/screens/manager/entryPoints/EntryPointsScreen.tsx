@@ -12,6 +12,7 @@ import { ENTRY_POINT_ICONS } from '../../../constants';
 import { useEntryPoints } from '../../../hooks/useEntryPoints';
 import { ManagerTab } from '../ManagerTab';
 import { ServerButton } from '../ServerButton';
+import { TabAction } from '../TabAction';
 import { ControllerSheet } from './ControllerSheet';
 import { EnabledToggle } from './EnabledToggle';
 import { EntryPointSheet } from './EntryPointSheet';
@@ -47,10 +48,9 @@ export function EntryPointsScreen() {
     <ManagerTab
       title={t('manager.entryPoints.title')}
       action={
-        <ServerButton
+        <TabAction
           label={t('common.add')}
           icon="add"
-          size="compact"
           onPress={() => setIsAdding(true)}
         />
       }

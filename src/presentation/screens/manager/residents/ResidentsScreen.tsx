@@ -15,7 +15,7 @@ import { EmptyDirectory } from '../EmptyDirectory';
 import { FormSheet } from '../FormSheet';
 import { ListSearch, NoSearchMatches } from '../ListSearch';
 import { ManagerTab } from '../ManagerTab';
-import { ServerButton } from '../ServerButton';
+import { TabAction } from '../TabAction';
 import { useManagerConsole } from '../useManagerConsole';
 import { useSearchMatches } from '../useSearchMatches';
 import { InvitationForm } from './InvitationForm';
@@ -46,10 +46,9 @@ export function ResidentsScreen() {
         shape="square"
         onPress={() => navigation.navigate('ResidentImport')}
       />
-      <ServerButton
+      <TabAction
         label={t('manager.residents.invite')}
         icon="add"
-        size="compact"
         onPress={() => setIsInviting(true)}
       />
     </View>

@@ -10,7 +10,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { type UnitSummary, zNewUnit } from '../../../../domain/api';
 import { Pill } from '../../../components';
-import { SPACING } from '../../../constants';
+import { CONTENT_INSET, SPACING } from '../../../constants';
 import { FieldHint } from '../FieldHint';
 import { FormTextField } from '../FormTextField';
 import { useManagerConsole } from '../useManagerConsole';
@@ -82,6 +82,10 @@ export function UnitField<Values extends FieldValues>(
 }
 
 const styles = StyleSheet.create({
-  suggestions: { marginTop: -SPACING.md, marginBottom: -SPACING.xs },
-  pills: { gap: SPACING.sm },
+  suggestions: {
+    marginTop: -SPACING.md,
+    marginBottom: -SPACING.xs,
+    marginHorizontal: -CONTENT_INSET,
+  },
+  pills: { gap: SPACING.sm, paddingHorizontal: CONTENT_INSET },
 });

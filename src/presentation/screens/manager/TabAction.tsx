@@ -1,0 +1,48 @@
+import {
+  ActivityIndicator,
+  StyleSheet,
+  useWindowDimensions,
+} from 'react-native';
+import { Button, type ButtonVariant, IconButton } from '../../components';
+import { type IconName, TOUCH_TARGET } from '../../constants';
+import { useIsOffline } from '../../hooks/useIsOffline';
+
+const MIN_LABELLED_WIDTH = 375;
+
+interface TabActionProps {
+  label: string;
+  icon: IconName;
+  variant?: ButtonVariant;
+  isDisabled?: boolean;
+  isLoading?: boolean;
+  onPress(): void;
+}
+
+/** The button beside a tab's title. It shows only its icon where the label would not fit. */
+export function TabAction({
+  variant = 'primary',
+  isDisabled,
+  isLoading,
+  ...actionProps
+}: TabActionProps) {
+  const { width, fontScale } = useWindowDimensions();
+  const isOffline = useIsOffline();
+  const buttonProps = {
+    ...actionProps,
+    variant,
+    isDisabled: isDisabled || isOffline,
+  };
+
+  if (width / fontScale >= MIN_LABELLED_WIDTH) {
+    return <Button size="compact" isLoading={isLoading} {...buttonProps} />;
+  }
+  return isLoading ? (
+    <ActivityIndicator aria-label={actionProps.label} style={styles.spinner} />
+  ) : (
+    <IconButton shape="square" {...buttonProps} />
+  );
+}
+
+const styles = StyleSheet.create({
+  spinner: { width: TOUCH_TARGET.phone },
+});
