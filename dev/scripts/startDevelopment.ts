@@ -35,7 +35,12 @@ async function startDevelopment() {
   runStorageCommand('prepare-storage');
 
   mkdirSync('build', { recursive: true });
-  const previewCommand = { name: 'preview', command: 'vite serve dev' };
+  const previewCommand = {
+    name: 'preview',
+    command: 'vite serve dev',
+    // The configuration imports TypeScript, which the native loader cannot do on Node.js 20.
+    env: { VITE_CONFIG_NATIVE_IGNORE_WARNING: 'true' },
+  };
   const metroCommand = {
     name: 'metro',
     command: `react-native start --host ${HOST} --port ${ports.METRO_PORT} --no-interactive > build/metro.log`,
