@@ -56,6 +56,16 @@ test.each([
   expect(english.formatRelativeTime(timestamp)).toBe(expectedText);
 });
 
+test('a short French time has no leading zero', () => {
+  expect(french.formatShortTime('2027-01-15T08:00:00-05:00')).toMatch(/^8\sh$/);
+});
+
+test('the first day of a month is an ordinal in French', () => {
+  expect(french.formatLongDate('2027-02-01T08:00:00-05:00')).toBe(
+    'lundi 1er février',
+  );
+});
+
 test('a duration pads its seconds', () => {
   expect(formatDuration(905)).toBe('15:05');
 });

@@ -1,7 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type AccessibilityProps,
+} from 'react-native';
 import {
   SPACING,
+  TEXT_STYLES,
   type ColorName,
   type IconName,
   type ThemeColors,
@@ -16,6 +22,8 @@ import { StatusDot } from './StatusDot';
 import { Touchable } from './Touchable';
 
 const ROW_PADDING = 14;
+// Above this scale, a chip or button beside the text would leave it too narrow to read.
+const MAX_INLINE_FONT_SCALE = 1.3;
 
 interface ListRowProps extends AccessibilityProps {
   title: string;
@@ -63,8 +71,26 @@ export function ListRow({
   const styles = useThemedStyles(createStyles);
   const leadingContent =
     leading ?? (icon && <IconTile icon={icon} tone={iconTone} />);
+  const { fontScale } = useWindowDimensions();
+  const isStacked = fontScale > MAX_INLINE_FONT_SCALE;
   const hasSeparator = position === 'middle' || position === 'last';
   const hasShadow = position === 'only' || position === 'last';
+
+  const accessories = (
+    <>
+      {value ? (
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          align="right"
+          style={!isStacked && styles.value}
+        >
+          {value}
+        </AppText>
+      ) : null}
+      {trailing}
+    </>
+  );
 
   const content = (
     <>
@@ -73,7 +99,16 @@ export function ListRow({
         <AppText variant="bodyStrong">{title}</AppText>
         {subtitle ? (
           <View style={styles.subtitleLine}>
-            {dotColor && <StatusDot color={dotColor} />}
+            {dotColor && (
+              <View
+                style={[
+                  styles.dot,
+                  { height: TEXT_STYLES.caption.lineHeight * fontScale },
+                ]}
+              >
+                <StatusDot color={dotColor} />
+              </View>
+            )}
             <AppText
               variant="caption"
               color={subtitleColor}
@@ -83,18 +118,11 @@ export function ListRow({
             </AppText>
           </View>
         ) : null}
+        {isStacked && (
+          <View style={styles.stackedAccessories}>{accessories}</View>
+        )}
       </View>
-      {value ? (
-        <AppText
-          variant="caption"
-          color="textSecondary"
-          align="right"
-          style={styles.value}
-        >
-          {value}
-        </AppText>
-      ) : null}
-      {trailing}
+      {!isStacked && accessories}
       {hasChevron && <Icon name="chevron-right" color="offline" />}
     </>
   );
@@ -105,6 +133,7 @@ export function ListRow({
         styles.row,
         hasCorners && ROW_CORNER_STYLES[position],
         hasShadow && styles.shadow,
+        isStacked && styles.stackedRow,
       ]}
     >
       {hasSeparator && (
@@ -126,7 +155,11 @@ export function ListRow({
           {content}
         </View>
       )}
-      {control}
+      {control ? (
+        <View style={isStacked ? styles.stackedControl : styles.control}>
+          {control}
+        </View>
+      ) : null}
     </View>
   );
 }
@@ -140,6 +173,10 @@ const createStyles = (colors: ThemeColors) =>
       paddingHorizontal: ROW_PADDING,
       backgroundColor: colors.surface,
     },
+    stackedRow: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
+    stackedAccessories: { alignItems: 'flex-start' },
+    stackedControl: { alignItems: 'flex-end', paddingBottom: SPACING.sm },
+    control: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
     shadow: { boxShadow: `0 2px 2px -1px ${colors.shadow}` },
     separator: {
       position: 'absolute',
@@ -151,7 +188,8 @@ const createStyles = (colors: ThemeColors) =>
     },
     insetSeparator: { left: ROW_PADDING + ICON_TILE_SIZE + SPACING.md },
     content: {
-      flex: 1,
+      flexGrow: 1,
+      flexShrink: 1,
       flexDirection: 'row',
       alignItems: 'center',
       gap: SPACING.md,
@@ -159,7 +197,8 @@ const createStyles = (colors: ThemeColors) =>
       paddingVertical: 11,
     },
     text: { flex: 1 },
-    subtitleLine: { flexDirection: 'row', alignItems: 'center', gap: 5 },
+    subtitleLine: { flexDirection: 'row', gap: 5 },
+    dot: { justifyContent: 'center' },
     subtitle: { flexShrink: 1 },
     value: { maxWidth: '40%' },
   });

@@ -110,6 +110,8 @@ export function SheetModal({
         stackBehavior="push"
         animationConfigs={ANIMATION_CONFIG}
         enablePanDownToClose={isDismissible && !hasUnsavedInput}
+        enableOverDrag={false}
+        overDragResistanceFactor={0}
         keyboardBlurBehavior="restore"
         topInset={insets.top + SPACING.sm}
         backdropComponent={renderBackdrop}

@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { BackHandler, Keyboard } from 'react-native';
+import { Keyboard } from 'react-native';
+import { useBackButton } from '../hooks/useBackButton';
 
 interface CloseRequestOptions {
   isVisible: boolean;
@@ -31,19 +32,7 @@ export function useCloseRequest(options: CloseRequestOptions) {
     }
   }, []);
 
-  useEffect(() => {
-    if (!isVisible) {
-      return undefined;
-    }
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        requestClose();
-        return true;
-      },
-    );
-    return () => subscription.remove();
-  }, [isVisible, requestClose]);
+  useBackButton(requestClose, isVisible);
 
   return {
     requestClose,

@@ -10,7 +10,6 @@ import {
 
 const FORMAT_OPTIONS = {
   time: { hour: 'numeric', minute: '2-digit' },
-  hour: { hour: 'numeric' },
   weekday: { weekday: 'long' },
   date: { month: 'short', day: 'numeric' },
   dateWithYear: { month: 'short', day: 'numeric', year: 'numeric' },
@@ -45,26 +44,25 @@ function getNowAtOffsetOf(timestamp: string): WallClock {
  */
 export function createDateFormatter(t: TFunction) {
   function applyFormat(name: FormatName, value: string): string {
-    const text = getIntlFormat(t('common.locale'), name).format(
-      toUtcDate(value),
-    );
-    // No-break spaces keep `p.m.` from wrapping onto a line of its own.
-    return name === 'time' || name === 'hour'
-      ? text.replace(/\s/g, '\u00A0')
-      : text;
+    return getIntlFormat(t('common.locale'), name).format(toUtcDate(value));
   }
 
-  /** `8:00 p.m.` */
+  /** Intl writes `1 février`, where French needs `1er février`. */
+  function applyDateFormat(name: FormatName, value: string): string {
+    return applyFormat(name, value).replace(
+      /\b1\b/,
+      t('common.time.firstDayOfMonth'),
+    );
+  }
+
+  /** `8:00 p.m.`, with no-break spaces so that `p.m.` never wraps alone. */
   function formatTime(value: string): string {
-    return applyFormat('time', value);
+    return applyFormat('time', value).replace(/\s/g, '\u00A0');
   }
 
-  /** `8 p.m.` on the hour, otherwise `8:41 p.m.` */
+  /** `8 p.m.` on the hour, otherwise `8:41 p.m.` Intl's hour format would give `08 h` in French. */
   function formatShortTime(value: string): string {
-    return applyFormat(
-      toUtcDate(value).getUTCMinutes() === 0 ? 'hour' : 'time',
-      value,
-    );
+    return formatTime(value).replace(/[:\s]00\b/, '');
   }
 
   /** `Friday` */
@@ -74,13 +72,13 @@ export function createDateFormatter(t: TFunction) {
 
   /** `Saturday, January 9` */
   function formatLongDate(value: string): string {
-    return applyFormat('longDate', value);
+    return applyDateFormat('longDate', value);
   }
 
   /** `Jan 6`, with the year when it is not the current one. */
   function formatDate(value: string, now = getNowAtOffsetOf(value)): string {
     const isCurrentYear = value.slice(0, 4) === now.slice(0, 4);
-    return applyFormat(isCurrentYear ? 'date' : 'dateWithYear', value);
+    return applyDateFormat(isCurrentYear ? 'date' : 'dateWithYear', value);
   }
 
   /** `Today`, `Yesterday`, `Tomorrow` or `Jan 6` */

@@ -15,14 +15,17 @@ import {
   Touchable,
   type RowPosition,
 } from '../../components';
-import { FIXED_COLORS, ICON_SIZE, SPACING } from '../../constants';
+import { ICON_SIZE, SPACING, type ThemeColors } from '../../constants';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { CATEGORY_ICONS, STATUS_TONES } from './codeAppearance';
 import { describeTiming, describeUses } from './codeText';
 import type { BuildingTime } from './useBuildingTime';
 import { useCodeRevocation } from './useCodeRevocation';
+
+type SwipeState = 'closed' | 'moving' | 'open';
 
 interface CodeRowProps {
   accessCode: AccessCodeDetail;
@@ -37,10 +40,12 @@ export function CodeRow({ accessCode, position, time }: CodeRowProps) {
   const isOffline = useIsOffline();
   const revocation = useCodeRevocation(accessCode.id);
   const swipeableRef = useRef<SwipeableMethods>(null);
-  const [isSwiped, setIsSwiped] = useState(false);
+  const [swipeState, setSwipeState] = useState<SwipeState>('closed');
+  const styles = useThemedStyles(createStyles);
 
   const isActive = accessCode.status === 'active';
   const canRevoke = isActive && !isOffline;
+  const isSwiped = swipeState !== 'closed';
   const isActionShown = canRevoke && isSwiped;
   const errorMessage =
     isActive && revocation.error
@@ -112,8 +117,11 @@ export function CodeRow({ accessCode, position, time }: CodeRowProps) {
       enabled={canRevoke}
       overshootRight={false}
       renderRightActions={renderRevokeAction}
-      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
-      onSwipeableClose={() => setIsSwiped(false)}
+      onSwipeableOpenStartDrag={() => setSwipeState('moving')}
+      onSwipeableWillOpen={() => setSwipeState('open')}
+      onSwipeableWillClose={() => setSwipeState('moving')}
+      onSwipeableClose={() => setSwipeState('closed')}
+      childrenContainerStyle={swipeState === 'open' && styles.openRow}
       containerStyle={ROW_CORNER_STYLES[position]}
     >
       {row}
@@ -121,14 +129,17 @@ export function CodeRow({ accessCode, position, time }: CodeRowProps) {
   );
 }
 
-const styles = StyleSheet.create({
-  revokeAction: {
-    minWidth: 84,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: SPACING.md,
-    backgroundColor: FIXED_COLORS.danger,
-  },
-  // Behind a closed row, the red would show along the rounded corners.
-  hiddenAction: { opacity: 0 },
-});
+const createStyles = (colors: ThemeColors) =>
+  StyleSheet.create({
+    // Keeps the label in view, so that the resident sees which code they are revoking.
+    openRow: { paddingLeft: 26, backgroundColor: colors.surface },
+    revokeAction: {
+      minWidth: 84,
+      alignItems: 'center',
+      justifyContent: 'center',
+      paddingHorizontal: SPACING.md,
+      backgroundColor: colors.danger,
+    },
+    // Behind a closed row, the red would show along the rounded corners.
+    hiddenAction: { opacity: 0 },
+  });
