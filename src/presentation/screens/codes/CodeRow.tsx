@@ -119,7 +119,10 @@ export function CodeRow({ accessCode, position, time }: CodeRowProps) {
       renderRightActions={renderRevokeAction}
       onSwipeableOpenStartDrag={() => setSwipeState('moving')}
       onSwipeableWillOpen={() => setSwipeState('open')}
-      onSwipeableWillClose={() => setSwipeState('moving')}
+      // With reduced motion this fires after onSwipeableClose.
+      onSwipeableWillClose={() =>
+        setSwipeState(state => (state === 'open' ? 'moving' : state))
+      }
       onSwipeableClose={() => setSwipeState('closed')}
       childrenContainerStyle={swipeState === 'open' && styles.openRow}
       containerStyle={ROW_CORNER_STYLES[position]}
