@@ -61,6 +61,7 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET.phone,
     minWidth: TOUCH_TARGET.phone,
     maxWidth: '100%',
+    paddingVertical: SPACING.xs,
     justifyContent: 'center',
   },
   pill: {

@@ -4,6 +4,7 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
+  type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import { useCallback, useEffect, useRef, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -55,6 +56,7 @@ export function SheetModal({
     0,
     (useWindowDimensions().width - MAX_CONTENT_WIDTH) / 2,
   );
+  const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
   const modalRef = useRef<BottomSheetModal>(null);
   const { title, children } = useLastVisibleValue(content, isVisible);
   const { requestClose, isConfirming, cancelClose } = useCloseRequest({
@@ -72,6 +74,11 @@ export function SheetModal({
       modalRef.current?.dismiss();
     }
   }, [isVisible]);
+
+  // A new title means new content, whose top the previous scroll offset would hide.
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [title]);
 
   function handleDismiss() {
     if (isVisible) {
@@ -121,7 +128,10 @@ export function SheetModal({
         style={{ marginHorizontal }}
         onDismiss={handleDismiss}
       >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <BottomSheetScrollView
+          ref={scrollViewRef}
+          keyboardShouldPersistTaps="handled"
+        >
           <ThemeProvider preference={isDark ? 'dark' : 'light'}>
             <View
               role="dialog"
