@@ -42,7 +42,7 @@ export function CodeSummary({ accessCode, time }: CodeSummaryProps) {
             label={t(`codes.status.${status}`)}
             tone={STATUS_TONES[status]}
           />
-          <AppText color="textSecondary">
+          <AppText color="textSecondary" align="center">
             {describeTiming(t, accessCode, time)}
           </AppText>
         </View>
