@@ -1,14 +1,29 @@
 """The PostgreSQL connection pool."""
 
-from sqlalchemy import URL, make_url
+import select
+
+from sqlalchemy import URL, AdaptedConnection, event, make_url
+from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.ext.asyncio import create_async_engine
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 CONNECT_TIMEOUT_SECONDS = 5
+KEEPALIVE_IDLE_SECONDS = 10
 
 
 def parse_database_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def reject_closed_connection(connection: AdaptedConnection, *_pool_state: object) -> None:
+    """Make the pool replace a dead connection, without the round trip of `pool_pre_ping`.
+
+    An idle connection is readable only when the server closed it or a keepalive failed.
+    """
+    poller = select.poll()
+    poller.register(connection.driver_connection.fileno(), select.POLLIN)
+    if poller.poll(0):
+        raise DisconnectionError("The pooled connection was closed")
 
 
 class Database:
@@ -17,16 +32,19 @@ class Database:
             parse_database_url(database_url),
             pool_size=pool_size,
             max_overflow=0,
+            # Reusing the latest connection keeps its prepared statements in use.
+            pool_use_lifo=True,
             pool_timeout=CONNECT_TIMEOUT_SECONDS,
-            pool_pre_ping=True,
             # Bound parameters hold personal data and would appear in logged exceptions.
             hide_parameters=True,
             connect_args={
                 "connect_timeout": CONNECT_TIMEOUT_SECONDS,
                 "tcp_user_timeout": CONNECT_TIMEOUT_SECONDS * 1000,
+                "keepalives_idle": KEEPALIVE_IDLE_SECONDS,
                 "options": "-c timezone=UTC",
             },
         )
+        event.listen(self.engine.sync_engine, "checkout", reject_closed_connection)
         self._autocommit_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
 
     def create_session(self) -> AsyncSession:
