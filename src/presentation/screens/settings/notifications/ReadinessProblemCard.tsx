@@ -25,7 +25,7 @@ function useRemedy(problem: ReadinessProblem) {
     case 'offline':
       return {
         label: t('common.retry'),
-        onPress: () => socket.checkConnection(),
+        onPress: () => socket.checkConnection({ shouldResync: true }),
       };
     case 'notRegistered':
       return {
