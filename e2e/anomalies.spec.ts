@@ -1,5 +1,13 @@
+import type { Page } from '@playwright/test';
 import { expect, test } from './support';
 import { openAlertsTab } from './support/alerts';
+
+/** The time tells the list's row from the banner of the same alert. */
+function getAlertRow(phone: Page, title: string) {
+  return phone
+    .getByRole('button', { name: title })
+    .filter({ hasText: /\d:\d\d/ });
+}
 
 test('anomaly: a forced door reaches the manager, with how long it stayed open', async ({
   building,
@@ -13,7 +21,7 @@ test('anomaly: a forced door reaches the manager, with how long it stayed open',
   await doors.updateDoor(building.entryPoint.id, { isDoorOpen: true });
   await doors.updateDoor(building.entryPoint.id, { isDoorOpen: false });
 
-  await phone.getByRole('button', { name: 'Door forced open' }).click();
+  await getAlertRow(phone, 'Door forced open').click();
   await expect(phone.getByText(/Closed again after \d+\ss/)).toBeVisible();
 });
 
@@ -32,9 +40,7 @@ test('anomaly: a door held open reaches the manager', async ({
   await doors.pressExit(entryPoint.id);
   await doors.updateDoor(entryPoint.id, { isDoorOpen: true });
 
-  await expect(
-    phone.getByRole('button', { name: 'Door held open' }),
-  ).toBeVisible();
+  await expect(getAlertRow(phone, 'Door held open')).toBeVisible();
 });
 
 test('anomaly: loitering reaches the manager', async ({
@@ -51,9 +57,7 @@ test('anomaly: loitering reaches the manager', async ({
 
   await doors.updateDoor(entryPoint.id, { isPersonPresent: true });
 
-  await expect(
-    phone.getByRole('button', { name: 'Someone lingering' }),
-  ).toBeVisible();
+  await expect(getAlertRow(phone, 'Someone lingering')).toBeVisible();
 });
 
 test('anomaly: tailgating at a garage reaches the manager', async ({
@@ -73,7 +77,5 @@ test('anomaly: tailgating at a garage reaches the manager', async ({
   await doors.passThrough(entryPoint.id);
   await doors.passThrough(entryPoint.id);
 
-  await expect(
-    phone.getByRole('button', { name: 'Possible tailgating' }),
-  ).toBeVisible();
+  await expect(getAlertRow(phone, 'Possible tailgating')).toBeVisible();
 });
