@@ -112,6 +112,10 @@ test('kiosk list and detail', async ({
 
   await getButton(phone, t('common.save')).click();
   await getRow(t('kioskManager.pin.change')).click();
+  // Focusing a field that is still off screen scrolls the opening sheet out of position.
+  await expect(
+    phone.getByText(t('kioskManager.pin.changeHint')),
+  ).toBeInViewport();
   await phone.getByLabel(t('kiosk.pin.title')).click();
   await phone.keyboard.type('975310');
   await captureScreen(phone, 'manager-kiosk-change-pin');
