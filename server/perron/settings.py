@@ -91,8 +91,8 @@ class Settings(BaseSettings):
     # Unlocks and presence
     unlock_timeout_seconds: PositiveFloat = 8
     door_open_seconds: PositiveFloat = 5
-    socket_ping_interval_seconds: PositiveFloat = 10
-    socket_ping_timeout_seconds: PositiveFloat = 8
+    socket_ping_interval_seconds: PositiveFloat = 20
+    socket_ping_timeout_seconds: PositiveFloat = 10
     heartbeat_interval_seconds: PositiveFloat = 5
     presence_timeout_seconds: PositiveFloat = 14
     offline_notice_seconds: PositiveFloat = 300
