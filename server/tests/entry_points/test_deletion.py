@@ -2,7 +2,7 @@ import pytest
 from tests.support.access_codes import CodesApi
 
 from tests.support.controllers import connect_fake_controller
-from tests.support.unlocks import build_unlock_payload
+from tests.support.unlocks import build_unlock_payload, list_settled_events
 
 
 @pytest.fixture
@@ -53,6 +53,7 @@ async def test_the_access_log_keeps_the_name(
     await connect_fake_controller(factory, connect_socket, entry_point)
     socket = await connect_socket(resident)
     await socket.request_data("unlock", build_unlock_payload(clock, entry_point))
+    await list_settled_events(factory)
 
     await delete_entry_point(console, entry_point)
 
