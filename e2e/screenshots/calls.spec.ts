@@ -182,9 +182,7 @@ test.describe('with the permissions of the phone denied', () => {
     await phone
       .getByRole('switch', { name: t('calls.actions.camera') })
       .click();
-    await expect(
-      phone.getByText(t('calls.notices.camera.title')),
-    ).toBeVisible();
+    await expect(phone.getByText(t('calls.actions.noCamera'))).toBeVisible();
     await captureScreen(phone, 'call-camera-denied');
   });
 });

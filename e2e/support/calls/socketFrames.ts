@@ -17,7 +17,9 @@ export async function interceptCallFrames(
   await page.exposeFunction('handleCallFrame', handleFrame);
   await page.evaluate(() => {
     const { send } = WebSocket.prototype;
-    WebSocket.prototype.send = async function (data) {
+    WebSocket.prototype.send = async function (
+      data: Parameters<typeof send>[0],
+    ) {
       const isCallFrame = typeof data === 'string' && data.includes('"call:');
       const frame = isCallFrame ? await window.handleCallFrame(data) : data;
       if (frame !== null) {

@@ -130,9 +130,12 @@ export class ResidentMedia {
     this.options.platform.callAudio.startSession();
   }
 
-  /** Starts the preview, and picks up a microphone permission granted in system settings. */
+  /** Starts the preview, and picks up a permission granted in system settings. */
   async handleForeground() {
     this.startPreview();
+    if (this.state.cameraStatus === 'denied') {
+      this.updateState({ cameraStatus: 'off' });
+    }
     const permission = await this.options.platform.permissions.getStatus(
       'microphone',
     );

@@ -57,17 +57,28 @@ export function ConnectedControls({ media }: { media: ResidentMediaState }) {
           onPress={() => getMedia()?.setMuted(!isMuted)}
         />
       )}
-      <RoundToggle
-        label={t(
-          isCameraOn ? 'calls.actions.cameraOn' : 'calls.actions.cameraOff',
-        )}
-        aria-label={t('calls.actions.camera')}
-        icon={isCameraOn ? 'videocam' : 'videocam-off'}
-        isOn={isCameraOn}
-        onPress={() =>
-          isCameraOn ? getMedia()?.disableCamera() : getMedia()?.enableCamera()
-        }
-      />
+      {media.cameraStatus === 'denied' ? (
+        <RoundButton
+          label={t('calls.actions.noCamera')}
+          icon="videocam-off"
+          variant="unavailable"
+          onPress={() => platform.permissions.openSettings('camera')}
+        />
+      ) : (
+        <RoundToggle
+          label={t(
+            isCameraOn ? 'calls.actions.cameraOn' : 'calls.actions.cameraOff',
+          )}
+          aria-label={t('calls.actions.camera')}
+          icon={isCameraOn ? 'videocam' : 'videocam-off'}
+          isOn={isCameraOn}
+          onPress={() =>
+            isCameraOn
+              ? getMedia()?.disableCamera()
+              : getMedia()?.enableCamera()
+          }
+        />
+      )}
       <RoundToggle
         label={t('calls.actions.speaker')}
         icon={media.isSpeakerEnabled ? 'volume-up' : 'volume-down'}

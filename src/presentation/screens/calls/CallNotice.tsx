@@ -79,6 +79,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: SPACING.sm,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 128 },
   action: { paddingHorizontal: 0 },
 });

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import type { PermissionName } from '../../../domain/platform/permissions';
 import type { IncomingCallState } from '../../../infrastructure/calls/incomingCall';
 import { usePlatform } from '../../hooks/usePlatform';
 import { useUnlockState } from '../../hooks/useUnlockState';
@@ -9,13 +8,6 @@ export function CallNotices({ call }: { call: IncomingCallState }) {
   const { t } = useTranslation();
   const { permissions } = usePlatform();
   const unlock = useUnlockState(call.callId);
-
-  function createSettingsAction(permission: PermissionName) {
-    return {
-      label: t('calls.actions.settings'),
-      onPress: () => permissions.openSettings(permission),
-    };
-  }
 
   return (
     <>
@@ -46,17 +38,12 @@ export function CallNotices({ call }: { call: IncomingCallState }) {
             icon="mic-off"
             title={t('calls.notices.microphone.title')}
             message={t('calls.notices.microphone.message')}
-            action={createSettingsAction('microphone')}
+            action={{
+              label: t('calls.actions.settings'),
+              onPress: () => permissions.openSettings('microphone'),
+            }}
           />
         )}
-      {call.media.cameraStatus === 'denied' && (
-        <CallNotice
-          icon="videocam-off"
-          title={t('calls.notices.camera.title')}
-          message={t('calls.notices.camera.message')}
-          action={createSettingsAction('camera')}
-        />
-      )}
     </>
   );
 }
