@@ -44,7 +44,7 @@ test('the shared message gives the code, building, entry points, window and inst
   );
 
   expect(replaceNoBreakSpaces(message).split('\n')).toEqual([
-    'Your entry code for The Alder: 004 217',
+    'Your access code for The Alder: 004 217',
     'Opens: Front lobby',
     'Valid: Saturday, January 9, from 6 p.m. to 8 p.m.',
     'At the entrance, tap “Enter code” and type the 6 digits. It works once.',

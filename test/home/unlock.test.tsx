@@ -115,7 +115,7 @@ describe('a successful unlock', () => {
 describe('a failed unlock', () => {
   test.each([
     ['failed', "Door didn't respond"],
-    ['denied', 'Access refused. Ask your property manager.'],
+    ['denied', 'Access denied. Ask your property manager.'],
   ] as const)('explains the result %s', async (result, expectedMessage) => {
     const { server } = await renderHome();
     server.stubEvent('unlock', buildUnlockReply({ result }));

@@ -47,7 +47,7 @@ VALUE_NAMES: dict[StrEnum, tuple[str, str]] = {
         "Code is for another entry point",
         "Code d’un autre point d’accès",
     ),
-    UnlockReason.KEYPAD_LOCKED: ("Keypad locked", "Clavier verrouillé"),
+    UnlockReason.KEYPAD_LOCKED: ("Keypad locked", "Clavier bloqué"),
 }
 
 

@@ -1,7 +1,8 @@
 // Hermes has no Intl.PluralRules; without the polyfill, French treats zero as plural.
 import 'intl-pluralrules';
 import { createInstance, type i18n as I18n } from 'i18next';
-import { en, fr } from './resources';
+import en from './en.json';
+import fr from './fr.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
