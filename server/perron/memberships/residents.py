@@ -15,6 +15,7 @@ from perron.memberships.invitations import Invitee, invite_members, require_resi
 from perron.memberships.queries import build_member_condition, find_membership, load_residents
 from perron.memberships.removal import remove_member
 from perron.memberships.schemas import ResidentInvitation, ResidentSummary, SendInvitationsJob
+from perron.memberships.unit_listing import name_vacant_unit, unlist_resident
 from perron.models.membership import Membership, MembershipRole
 from perron.models.user import User
 from perron.realtime.events import MembershipUpdateEvent
@@ -48,9 +49,8 @@ async def invite_resident(
             raise AlreadyMemberError("email already belongs to a resident of this building")
         count_residents = select(func.count()).where(build_member_condition(building_id, role))
         require_resident_capacity((await session.exec(count_residents)).one() + 1)
-        unit_id = await get_or_create_unit_id(
-            transaction, building_id, invitation.unit_label, invitation.name
-        )
+        unit_id = await get_or_create_unit_id(transaction, building_id, invitation.unit_label)
+        await name_vacant_unit(session, unit_id, invitation.name)
         await invite_members(
             transaction, building, role, [Invitee(invitation.email, invitation.name, unit_id)]
         )
@@ -88,12 +88,17 @@ async def move_resident(
 ) -> None:
     async with context.begin() as transaction:
         membership = await _lock_resident(transaction, building_id, resident_id)
-        [resident] = await load_residents(
-            transaction.session, building_id, col(Membership.id) == resident_id
-        )
-        unit_id = await get_or_create_unit_id(transaction, building_id, unit_label, resident.name)
+        unit_id = await get_or_create_unit_id(transaction, building_id, unit_label)
         if unit_id == membership.unit_id:
             return
+        session = transaction.session
+        was_name_listed = await unlist_resident(session, membership)
+        # A move must not publish a name that the manager kept off the kiosk.
+        if was_name_listed:
+            [resident] = await load_residents(
+                session, building_id, col(Membership.id) == resident_id
+            )
+            await name_vacant_unit(session, unit_id, resident.name)
         await end_user_calls(transaction, membership.user_id, building_id)
         membership.unit_id = unit_id
         membership.assigned_at = context.clock.get_time()
@@ -104,4 +109,5 @@ async def move_resident(
 async def remove_resident(context: AppContext, building_id: UUID, resident_id: UUID) -> None:
     async with context.begin() as transaction:
         membership = await _lock_resident(transaction, building_id, resident_id)
+        await unlist_resident(transaction.session, membership)
         await remove_member(transaction, membership)

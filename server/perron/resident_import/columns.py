@@ -2,49 +2,68 @@
 
 import re
 import unicodedata
+from dataclasses import dataclass
 from enum import StrEnum
 
 
 class Column(StrEnum):
     UNIT_LABEL = "unit_label"
     FIRST_NAME = "first_name"
+    LAST_NAME = "last_name"
     NAME = "name"
     EMAIL = "email"
     DIRECTORY_NAME = "directory_name"
 
 
+@dataclass(frozen=True)
+class TitleRule:
+    """Matches a title that has one of `keywords`, and otherwise only optional words."""
+
+    keywords: set[str]
+    optional_words: set[str]
+
+
 REQUIRED_COLUMNS = {Column.UNIT_LABEL, Column.EMAIL}
 
-TITLES = {
-    Column.UNIT_LABEL: (
-        *("unit", "unit number", "unit no", "suite", "suite number", "apartment", "apt"),
-        *("unité", "numéro d'unité", "no d'unité", "logement", "appartement", "app"),
+WORD_PATTERN = re.compile(r"[A-Z]?[a-z]+|[A-Z]+(?![a-z])")
+STOP_WORDS = {"of", "and", "s", "de", "du", "d", "le", "la", "l", "au", "dans", "et", "e"}
+PERSON_WORDS = {
+    *("resident", "residents", "tenant", "tenants", "occupant", "owner"),
+    *("locataire", "locataires", "proprietaire", "coproprietaire"),
+}
+
+# The first match wins: "Resident email" is an email, and "Nom de famille" a last name.
+TITLE_RULES = {
+    Column.UNIT_LABEL: TitleRule(
+        {"unit", "suite", "apartment", "apt", "unite", "logement", "appartement", "app", "appt"},
+        {"number", "numero", "num", "no", "n"},
     ),
-    Column.FIRST_NAME: ("first name", "given name", "prénom"),
-    Column.NAME: (
-        *("name", "full name", "last name", "surname", "resident", "resident name"),
-        *("tenant", "tenant name", "nom", "nom complet", "nom de famille", "locataire"),
+    Column.EMAIL: TitleRule(
+        {"email", "mail", "courriel", "electronique"},
+        {"address", "adresse", "courrier", "primary", "principal", "principale"},
     ),
-    Column.EMAIL: (
-        *("email", "email address"),
-        *("courriel", "adresse courriel", "adresse e-mail", "adresse électronique"),
+    Column.DIRECTORY_NAME: TitleRule(
+        {"directory", "display", "repertoire", "affiche"}, {"name", "nom"}
     ),
-    Column.DIRECTORY_NAME: (
-        *("directory name", "directory", "display name"),
-        *("nom au répertoire", "nom dans le répertoire", "répertoire", "nom affiché"),
+    Column.FIRST_NAME: TitleRule({"first", "firstname", "given", "prenom"}, {"name"}),
+    Column.LAST_NAME: TitleRule(
+        {"last", "lastname", "surname", "family", "famille"}, {"name", "nom"}
+    ),
+    Column.NAME: TitleRule(
+        {"name", "fullname", "nom", *PERSON_WORDS}, {"full", "complet", "first", "last", "prenom"}
     ),
 }
 
 
-def _normalize_title(title: str) -> str:
-    """Drop letter case, accents, spaces and punctuation."""
-    return re.sub(r"[^a-z0-9]", "", unicodedata.normalize("NFKD", title).lower())
-
-
-_COLUMNS_BY_TITLE = {
-    _normalize_title(title): column for column, titles in TITLES.items() for title in titles
-}
+def _split_words(title: str) -> set[str]:
+    """Drop letter case, accents, digits and punctuation. `UnitNo` is two words."""
+    unaccented_title = re.sub(r"[\u0300-\u036f]", "", unicodedata.normalize("NFKD", title))
+    return {word.lower() for word in WORD_PATTERN.findall(unaccented_title)}
 
 
 def find_column(title: str) -> Column | None:
-    return _COLUMNS_BY_TITLE.get(_normalize_title(title))
+    words = _split_words(title) - STOP_WORDS
+    for column, rule in TITLE_RULES.items():
+        if words & rule.keywords and words <= rule.keywords | rule.optional_words | PERSON_WORDS:
+            return column
+    return None

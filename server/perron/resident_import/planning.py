@@ -12,7 +12,8 @@ from perron.resident_import.schemas import (
     ResidentRow,
 )
 from perron.resident_import.validation import iterate_conflicts
-from perron.units.rules import derive_directory_name, get_label_key
+from perron.units.directory_names import derive_directory_name
+from perron.units.rules import get_label_key
 
 
 @dataclass(frozen=True)

@@ -2,6 +2,7 @@
 
 import csv
 import io
+import re
 from collections.abc import Iterator
 from dataclasses import dataclass
 from itertools import islice
@@ -20,8 +21,11 @@ from perron.resident_import.errors import (
 MAX_FILE_BYTES = 2 * 1024 * 1024
 MAX_ROW_COUNT = 5000
 MAX_HEADER_ROW_NUMBER = 20
-ENCODINGS = ["utf-8", "windows-1252"]
 DELIMITERS = (",", ";", "\t")
+INVISIBLE_CHARACTER_PATTERN = re.compile(r"[\u200b\u200e\u200f\u202a-\u202e\ufeff]")
+"""Text pasted from an email or a web page carries these."""
+TEXT_MARKER_PATTERN = re.compile(r"""^(?:="(.*)"|'(\d+))$""")
+"""`="0101"` and `'0101` are how a file tells a spreadsheet to keep leading zeros."""
 
 
 @dataclass(frozen=True)
@@ -44,7 +48,8 @@ class RawRow:
 def read_rows(content: bytes) -> list[RawRow]:
     if len(content) > MAX_FILE_BYTES:
         raise _build_too_large_error()
-    text = UnicodeDammit(content, user_encodings=ENCODINGS).unicode_markup or ""
+    encodings = ["utf-8", _detect_legacy_encoding(content)]
+    text = UnicodeDammit(content, user_encodings=encodings).unicode_markup or ""
     lines = io.StringIO(text, newline=None)
     header = _read_header(lines)
     rows = list(islice(_iterate_rows(lines, header), MAX_ROW_COUNT + 1))
@@ -60,6 +65,14 @@ def _build_too_large_error() -> ImportTooLargeError:
         f"A file has at most {MAX_ROW_COUNT} rows and {MAX_FILE_BYTES} bytes",
         {"limit": MAX_ROW_COUNT},
     )
+
+
+def _detect_legacy_encoding(content: bytes) -> str:
+    """Recognize Excel's Macintosh and MS-DOS formats by their byte for `é` inside a word."""
+    for encoding in ("mac_roman", "cp850"):
+        if re.search(rb"[A-Za-z]" + "é".encode(encoding), content):
+            return encoding
+    return "windows-1252"
 
 
 def _read_header(lines: Iterator[str]) -> Header:
@@ -91,6 +104,11 @@ def _index_columns(header: Header) -> dict[Column, int]:
     return indexes
 
 
+def _clean_cell(value: str) -> str:
+    visible_text = INVISIBLE_CHARACTER_PATTERN.sub("", value).strip()
+    return TEXT_MARKER_PATTERN.sub(r"\1\2", visible_text)
+
+
 def _iterate_rows(lines: Iterator[str], header: Header) -> Iterator[RawRow]:
     indexes = _index_columns(header)
     # Without `strict`, an unclosed quote would silently absorb every later row.
@@ -99,7 +117,7 @@ def _iterate_rows(lines: Iterator[str], header: Header) -> Iterator[RawRow]:
     try:
         for record in records:
             row_number += 1
-            values = [value.strip() for value in record]
+            values = [_clean_cell(value) for value in record]
             cells = {
                 column: values[index]
                 for column, index in indexes.items()

@@ -51,10 +51,20 @@ def _find_layout_problem(row: RawRow) -> ImportProblem | None:
     return None
 
 
+def _build_full_name(cells: dict[Column, str]) -> str:
+    """Beside a first or last name column, `name` is either the other half or the whole."""
+    first_name = cells.get(Column.FIRST_NAME, "")
+    last_name = cells.get(Column.LAST_NAME, "")
+    if first_name and last_name:
+        return f"{first_name} {last_name}"
+    name = cells.get(Column.NAME, "").removeprefix(f"{first_name} ").removesuffix(f" {last_name}")
+    return f"{first_name} {name} {last_name}".strip()
+
+
 def _validate_row(raw_row: RawRow) -> ResidentRow:
     values = {column.value: value for column, value in raw_row.cells.items()}
-    if first_name := values.pop(Column.FIRST_NAME, None):
-        values[Column.NAME] = f"{first_name} {values.get(Column.NAME, '')}"
+    if name := _build_full_name(raw_row.cells):
+        values[Column.NAME] = name
     return ResidentRow.model_validate(
         {"row_number": raw_row.row_number, **values}, by_alias=False, by_name=True
     )

@@ -15,12 +15,7 @@ from perron.models.unit import Unit
 from perron.realtime.events import MembershipUpdateEvent
 from perron.realtime.rooms import get_user_room
 from perron.units.errors import UnitLabelTakenError, UnitOccupiedError
-from perron.units.rules import (
-    derive_directory_name,
-    get_label_key,
-    get_natural_sort_key,
-    require_unit_capacity,
-)
+from perron.units.rules import get_label_key, get_natural_sort_key, require_unit_capacity
 from perron.units.schemas import NewUnit, UnitChanges, UnitSummary
 
 
@@ -57,19 +52,13 @@ async def load_unit_ids_by_label_key(session: AsyncSession, building_id: UUID) -
     return {get_label_key(label): unit_id for label, unit_id in rows}
 
 
-async def get_or_create_unit_id(
-    transaction: Transaction, building_id: UUID, label: str, resident_name: str | None
-) -> UUID:
+async def get_or_create_unit_id(transaction: Transaction, building_id: UUID, label: str) -> UUID:
     """The caller holds the building's lock."""
     unit_ids = await load_unit_ids_by_label_key(transaction.session, building_id)
     if unit_id := unit_ids.get(get_label_key(label)):
         return unit_id
     require_unit_capacity(len(unit_ids) + 1)
-    unit = Unit(
-        building_id=building_id,
-        label=label,
-        directory_name=derive_directory_name(label, resident_name),
-    )
+    unit = Unit(building_id=building_id, label=label, directory_name=label)
     transaction.session.add(unit)
     await transaction.session.flush()
     return unit.id

@@ -5,11 +5,6 @@ async def list_building_access(client, login):
     return (await client.get("/me", headers=login.headers)).json()["buildings"]
 
 
-async def move_resident(console, resident, unit_label):
-    path = f"residents/{resident.membership.id}"
-    (await console.send_request("PATCH", path, json={"unitLabel": unit_label})).raise_for_status()
-
-
 async def test_an_invitee_is_listed_with_a_normalized_email(console):
     await console.invite_resident(email=" Priya@Example.com ")
 
@@ -94,14 +89,14 @@ async def test_a_resident_beyond_the_limit_is_refused(console, resident, monkeyp
 
 
 async def test_a_moved_resident_stays_signed_in_with_the_new_unit(client, console, resident):
-    await move_resident(console, resident, "PH-2")
+    await console.move_resident(resident.membership.id, "PH-2")
 
     [access] = await list_building_access(client, resident)
     assert access["unit"]["label"] == "PH-2"
 
 
 async def test_a_move_excludes_the_earlier_activity_of_the_unit(console, factory, resident):
-    await move_resident(console, resident, "PH-2")
+    await console.move_resident(resident.membership.id, "PH-2")
 
     membership = await factory.reload_row(resident.membership)
     assert membership.assigned_at > resident.membership.assigned_at

@@ -34,6 +34,10 @@ EQUIVALENT_FILES = {
     "Windows-1252": TEXT.encode("windows-1252"),
     "UTF-16 with tabs": join_cells("\t").encode("utf-16"),
     "French Excel": FRENCH_TEXT.encode("windows-1252"),
+    "Excel for Mac": FRENCH_TEXT.encode("mac_roman"),
+    "text formula": TEXT.replace("0101", '="0101"').encode(),
+    "text prefix": TEXT.replace("0101", "'0101").encode(),
+    "invisible characters": TEXT.replace("emile@", "\u200bemile@").encode(),
     "decomposed accents": unicodedata.normalize("NFD", TEXT).encode(),
     "carriage returns": TEXT.replace("\n", "\r").encode(),
     "space after the delimiter": join_cells(", ").encode(),
@@ -55,6 +59,7 @@ REFUSED_FILES = {
     "one long line": (b"x" * 200_000, "import_header_missing"),
     "header only": (HEADER.encode(), "import_empty"),
     "two email columns": (b"unit,email,courriel\n1,,", "import_column_repeated"),
+    "numbered email columns": (b"unit,email,email 2\n1,,", "import_column_repeated"),
     "unclosed quote": (f'{HEADER}1,"Maya,maya@example.com\n2,,'.encode(), "import_malformed"),
     "too many rows": (b"unit,email\n" + b"1,\n" * (MAX_ROW_COUNT + 1), "import_too_large"),
     "too many bytes": (b"\n" * (MAX_FILE_BYTES + 1), "import_too_large"),
@@ -100,3 +105,54 @@ def test_row_numbers_count_title_and_empty_rows():
     _, [problem] = parse_file(f"Residents\n\n{TEXT}\n1,Maya,maya@,".encode())
 
     assert problem.row_number == 7
+
+
+def test_an_ms_dos_file_keeps_its_accents():
+    [row], _ = parse_file("Unité;Nom;Courriel\n1;Émile Côté;".encode("cp850"))
+
+    assert row.name == "Émile Côté"
+
+
+@pytest.mark.parametrize(
+    "header",
+    [
+        "N° d'unité;Nom du résident;Courriel",
+        "No de logement;Nom du locataire;Adresse de courriel",
+        "Numéro d’appartement;Nom et prénom;Adresse électronique",
+        "Nº app.;Copropriétaire;Courrier électronique",
+        "Apartment Number;Tenant;Tenant Email",
+        "Suite No.;Owner Name;Primary E-mail",
+        "Apt/Suite;Resident(s);Email(s)",
+        "UnitNumber;FullName;EmailAddress",
+        "Unit / Unité;Name / Nom;Email / Courriel",
+    ],
+)
+def test_usual_column_titles_are_recognized(header):
+    [row], _ = parse_file(f"{header}\n0101;Émile Côté;emile@example.com".encode())
+
+    assert (row.unit_label, row.name, row.email) == ("0101", "Émile Côté", "emile@example.com")
+
+
+@pytest.mark.parametrize(
+    "title", ["Unit type", "Tenant phone", "Emergency contact email", "Nombre de résidents"]
+)
+def test_a_similar_column_title_is_ignored(title):
+    [row], _ = parse_file(f"{title},unit,email\nx,1,maya@example.com".encode())
+
+    assert (row.unit_label, row.name, row.email) == ("1", None, "maya@example.com")
+
+
+@pytest.mark.parametrize(
+    ("titles", "cells"),
+    [
+        ("first name,last name", "Maya,Chen"),
+        ("name,surname", "Maya,Chen"),
+        ("name,first name", "Maya Chen,Maya"),
+        ("name,last name", "Maya Chen,Chen"),
+        ("full name,first name,last name", "Maya Chen,Maya,Chen"),
+    ],
+)
+def test_name_columns_give_one_full_name(titles, cells):
+    [row], _ = parse_file(f"unit,email,{titles}\n1,maya@example.com,{cells}".encode())
+
+    assert row.name == "Maya Chen"

@@ -21,6 +21,10 @@ class ConsoleClient:
         body = {"email": "priya@example.com", "name": "Priya Nair", "unitLabel": "307"} | values
         return await self.send_request("POST", "residents", json=body)
 
+    async def move_resident(self, resident_id, unit_label):
+        body = {"unitLabel": unit_label}
+        (await self.send_request("PATCH", f"residents/{resident_id}", json=body)).raise_for_status()
+
     async def remove_resident(self, resident_id):
         (await self.send_request("DELETE", f"residents/{resident_id}")).raise_for_status()
 
