@@ -10,11 +10,10 @@ from pydantic import TypeAdapter, ValidationError
 from sqlalchemy.exc import OperationalError
 
 from perron.buildings import service as buildings
-from perron.buildings.schemas import NewBuilding
+from perron.buildings.schemas import BuildingTimeZone, NewBuilding
 from perron.context import AppContext
 from perron.core.errors import PerronError
 from perron.core.schemas import Email, Name
-from perron.core.time_zones import TimeZoneName
 from perron.gateways import create_gateways
 from perron.memberships import managers
 from perron.models.base import Language
@@ -40,17 +39,19 @@ def create_validator(adapter: TypeAdapter[str]) -> Callable[[str], str]:
         try:
             return adapter.validate_python(value)
         except ValidationError as error:
-            raise typer.BadParameter(error.errors()[0]["msg"]) from error
+            message = error.errors()[0]["msg"].removeprefix("Value error, ")
+            raise typer.BadParameter(message) from error
 
     return validate_value
 
 
 validate_email = create_validator(TypeAdapter(Email))
 validate_name = create_validator(TypeAdapter(Name))
-validate_time_zone = create_validator(TypeAdapter(TimeZoneName))
+validate_time_zone = create_validator(TypeAdapter(BuildingTimeZone))
 
 BuildingArgument = Annotated[
-    str, typer.Argument(metavar="BUILDING", help="The building's id or name.")
+    str,
+    typer.Argument(metavar="BUILDING", callback=validate_name, help="The building's id or name."),
 ]
 EmailArgument = Annotated[str, typer.Argument(callback=validate_email)]
 
@@ -84,7 +85,9 @@ def create_building(
     manager_email: Annotated[
         str, typer.Option(callback=validate_email, help="Receives an invitation.")
     ],
-    language: Annotated[Language, typer.Option(help="Of kiosks and emails.")] = Language.ENGLISH,
+    language: Annotated[
+        Language, typer.Option(case_sensitive=False, help="Of kiosks and emails.")
+    ] = Language.ENGLISH,
 ) -> None:
     """Create a building, invite its first manager, and print the building's id."""
 

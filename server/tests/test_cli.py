@@ -58,6 +58,30 @@ async def test_create_names_an_invalid_option(run_cli, option):
     assert option.rpartition("-")[2] in result.stderr
 
 
+async def test_create_refuses_a_time_zone_without_daylight_saving_rules(run_cli):
+    result = await run_cli(*CREATE_ARGUMENTS, "--timezone", "EST")
+
+    assert result.exit_code == 2
+    assert "America/Toronto" in result.stderr
+
+
+async def test_repeating_create_adds_no_second_building(run_cli, factory):
+    await run_cli(*CREATE_ARGUMENTS)
+
+    result = await run_cli(*CREATE_ARGUMENTS)
+
+    [building] = await factory.list_rows(Building)
+    assert result.stderr == f"Error: dana@example.com already manages Le Bouleau ({building.id})\n"
+
+
+async def test_a_pasted_building_name_is_found(run_cli, factory):
+    await factory.create_building(name="Le Chêne")
+
+    result = await run_cli("managers", "add", "Le\u00a0Che\u0302ne ", "lee@example.com")
+
+    assert result.stdout == "Invited lee@example.com to manage Le Chêne.\n"
+
+
 async def test_list_prints_each_building_with_its_managers(run_cli):
     await run_cli(*CREATE_ARGUMENTS)
     await run_cli("managers", "add", "le bouleau", "lee@example.com")

@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from pydantic import StringConstraints
+from pydantic import AfterValidator, StringConstraints
 
 from perron.core.schemas import Name, SingleLine, WireModel
 from perron.core.time_zones import TimeZoneName
@@ -13,9 +13,19 @@ PrivacyContact = Annotated[
 ]
 
 
+def require_regional_time_zone(time_zone: str) -> str:
+    """Refuse a zone such as `EST`, whose fixed offset is an hour off in summer."""
+    if not time_zone.startswith(("America/", "Canada/")):
+        raise ValueError(f"{time_zone!r} is not a regional time zone such as America/Toronto")
+    return time_zone
+
+
+BuildingTimeZone = Annotated[TimeZoneName, AfterValidator(require_regional_time_zone)]
+
+
 class NewBuilding(WireModel):
     name: Name
-    timezone: TimeZoneName
+    timezone: BuildingTimeZone
     language: Language
 
 

@@ -8,8 +8,8 @@ from sqlmodel import col, select
 from perron.auth.members import reconnect_user_sockets
 from perron.buildings.locking import lock_building
 from perron.buildings.schemas import NewBuilding
-from perron.context import AppContext
-from perron.core.errors import NotFoundError
+from perron.context import AppContext, Transaction
+from perron.core.errors import ConflictError, NotFoundError
 from perron.memberships.errors import AlreadyMemberError
 from perron.memberships.invitations import Invitee, invite_members
 from perron.memberships.queries import find_membership
@@ -24,12 +24,21 @@ async def onboard_building(
 ) -> Building:
     building = Building(**dict(values), created_at=context.clock.get_time())
     async with context.begin() as transaction:
+        await _require_new_building(transaction, values.name, manager_email)
         transaction.session.add(building)
         await transaction.session.flush()
         await invite_members(
             transaction, building, MembershipRole.MANAGER, [Invitee(manager_email)]
         )
     return building
+
+
+async def _require_new_building(transaction: Transaction, name: str, manager_email: str) -> None:
+    """Refuse a repeated command, because nothing can delete the duplicate building."""
+    session = transaction.session
+    for building_id in (await session.exec(select(Building.id).where(Building.name == name))).all():
+        if await find_membership(session, building_id, MembershipRole.MANAGER, manager_email):
+            raise ConflictError(f"{manager_email} already manages {name} ({building_id})")
 
 
 async def add_manager(context: AppContext, building_id: UUID, email: str) -> None:
