@@ -44,7 +44,7 @@ ROUTE_ROLES = {
     "list_access_log": MANAGER,
     "export_access_log": MANAGER,
     "get_building_settings": MANAGER,
-    "save_building_settings": MANAGER,
+    "update_building_settings": MANAGER,
     "create_entry_point": MANAGER,
     "update_entry_point": MANAGER,
     "delete_entry_point": MANAGER,
