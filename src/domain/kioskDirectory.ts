@@ -97,11 +97,19 @@ export function buildDirectoryIndex(
   return { nameRows, unitRows, browsingRows: [...nameRows, ...unnamedRows] };
 }
 
+/** An initial stands for a typed first name, so that "Maya Chen" finds "M. Chen". */
+function matchesName(row: DirectoryRow, terms: string[]): boolean {
+  const isInName = (term: string) => row.searchKey.includes(term);
+  const hasInitial = (term: string) => row.words.includes(term.charAt(0));
+  return (
+    terms.some(isInName) &&
+    terms.every(term => isInName(term) || hasInitial(term))
+  );
+}
+
 /** Names in which every term starts a word come first: Côté, then Northcote. */
 function searchNames(rows: DirectoryRow[], terms: string[]): DirectoryRow[] {
-  const matches = rows.filter(row =>
-    terms.every(term => row.searchKey.includes(term)),
-  );
+  const matches = rows.filter(row => matchesName(row, terms));
   const isPrefixMatch = (row: DirectoryRow) =>
     terms.every(term => row.words.some(word => word.startsWith(term)));
   return [

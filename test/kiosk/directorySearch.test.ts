@@ -30,6 +30,8 @@ test('cote finds Côté, before names that only contain it', () => {
 test.each([
   ['CHEN', 'M. Chen'],
   ['chén', 'M. Chen'],
+  ['Maya Chen', 'M. Chen'],
+  ['Chen, Maya', 'M. Chen'],
   ['cote lavoie', 'Côté-Lavoie'],
   ['cotelavoie', 'Côté-Lavoie'],
   ['lavoie cote', 'Côté-Lavoie'],
@@ -51,6 +53,10 @@ test.each([
   ['ph2', 'Unit PH-2'],
 ])('%s finds %s without its name', (query, expectedTitle) => {
   expect(listTitles(query)).toEqual([expectedTitle]);
+});
+
+test.each(['Maya', 'Daniel Chen'])('%s does not find M. Chen', query => {
+  expect(listTitles(query)).toEqual([]);
 });
 
 test('units are listed in numeric order', () => {
