@@ -2,9 +2,11 @@ import notifee, { AndroidForegroundServiceType } from '@notifee/react-native';
 import { AppState } from 'react-native';
 import { createAndroidCallAlert } from '../../src/infrastructure/native/androidCallAlert';
 import { createPressSource } from '../../src/infrastructure/native/notifee';
+import { createNativeNotifications } from '../../src/infrastructure/native/notifications';
 import NativeLockScreen from '../../src/infrastructure/native/specs/NativeLockScreen';
 import { createFakePermissions } from '../fakes/permissions';
 import {
+  ARRIVAL_NOTIFICATION,
   buildPressDetail,
   CALL_ALERT,
   flushPromises,
@@ -173,4 +175,33 @@ test('delivers the Answer that launched the app to a later subscriber', async ()
   callAlert.onAction(handleAction);
 
   expect(handleAction).toHaveBeenCalledWith({ type: 'answer', callId });
+});
+
+describe('an arrival', () => {
+  async function createRingingAdapters() {
+    const callAlert = createCallAlert();
+    await callAlert.startRinging(CALL_ALERT);
+    const notifications = createNativeNotifications(
+      createPressSource(),
+      callAlert.hasActiveCall,
+    );
+    return { callAlert, notifications };
+  }
+
+  test('is silent while the phone rings', async () => {
+    const { notifications } = await createRingingAdapters();
+
+    await notifications.showNotification(ARRIVAL_NOTIFICATION);
+
+    expect(getLastAndroidOptions().channelId).toBe('alertsDuringCalls');
+  });
+
+  test('uses its own channel once the call has ended', async () => {
+    const { callAlert, notifications } = await createRingingAdapters();
+    await callAlert.reportEnded(callId);
+
+    await notifications.showNotification(ARRIVAL_NOTIFICATION);
+
+    expect(getLastAndroidOptions().channelId).toBe('arrivals');
+  });
 });

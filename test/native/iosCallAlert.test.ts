@@ -114,3 +114,13 @@ test('tells WebRTC when CallKit activates the audio session', () => {
 
   expect(RTCAudioSession.audioSessionDidActivate).toHaveBeenCalled();
 });
+
+test('tells WebRTC of an audio session activated before JavaScript started', () => {
+  createAdapters();
+
+  emitCallKitEvent('didLoadWithEvents', [
+    { name: 'RNCallKeepDidActivateAudioSession' },
+  ]);
+
+  expect(RTCAudioSession.audioSessionDidActivate).toHaveBeenCalled();
+});

@@ -11,6 +11,14 @@ export const CALL_ALERT: IncomingCallAlert = {
   timeoutMs: 45_000,
 };
 
+export const ARRIVAL_NOTIFICATION = {
+  id: 'alert-1',
+  category: 'arrivals',
+  title: 'Someone has arrived',
+  body: 'A visitor called from the entrance.',
+  target: { buildingId: 'building-1', alertId: 'alert-1' },
+} as const;
+
 export function buildPressDetail(
   actionId: string,
   data: Record<string, string>,

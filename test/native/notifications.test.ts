@@ -2,6 +2,7 @@ import notifee from '@notifee/react-native';
 import { createPressSource } from '../../src/infrastructure/native/notifee';
 import { createNativeNotifications } from '../../src/infrastructure/native/notifications';
 import {
+  ARRIVAL_NOTIFICATION,
   buildPressDetail,
   flushPromises,
   listDisplayedNotifications,
@@ -20,13 +21,7 @@ test.each(['alert-1', null])(
     const handlePress = jest.fn();
     notifications.onPress(handlePress);
     const target = { buildingId: 'building-1', alertId };
-    await notifications.showNotification({
-      id: '1',
-      category: 'arrivals',
-      title: 'Title',
-      body: 'Body',
-      target,
-    });
+    await notifications.showNotification({ ...ARRIVAL_NOTIFICATION, target });
 
     await pressInBackground('default', listDisplayedNotifications()[0].data);
 

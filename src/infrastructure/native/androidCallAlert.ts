@@ -17,12 +17,17 @@ import NativeLockScreen from './specs/NativeLockScreen';
 
 const ACTION_TYPES = ['answer', 'decline', 'end'] as const;
 
+interface AndroidCallAlert extends CallAlert {
+  hasActiveCall(): boolean;
+}
+
 export function createAndroidCallAlert(
   presses: PressSource,
   permissions: Permissions,
-): CallAlert {
+): AndroidCallAlert {
   const actions = createBufferedEmitter<CallAlertAction>();
   const activeAlerts = new Map<string, IncomingCallAlert>();
+  const hasActiveCall = () => activeAlerts.size > 0;
   let answeredAlert: IncomingCallAlert | undefined;
   let lastOperation = Promise.resolve();
 
@@ -73,7 +78,7 @@ export function createAndroidCallAlert(
     },
     async reportEnded(callId) {
       activeAlerts.delete(callId);
-      NativeLockScreen.setCallActive(activeAlerts.size > 0);
+      NativeLockScreen.setCallActive(hasActiveCall());
       if (answeredAlert?.callId === callId) {
         answeredAlert = undefined;
         await runInOrder(cancelOngoingNotification);
@@ -82,5 +87,6 @@ export function createAndroidCallAlert(
       }
     },
     onAction: actions.subscribe,
+    hasActiveCall,
   };
 }

@@ -44,6 +44,8 @@ export function createCallKitEvents(): CallKitEvents {
         handleAnswer(event.data);
       } else if (event.name === 'RNCallKeepPerformEndCallAction') {
         handleEnd(event.data);
+      } else if (event.name === 'RNCallKeepDidActivateAudioSession') {
+        RTCAudioSession.audioSessionDidActivate();
       }
     }
   });

@@ -13,6 +13,7 @@ import { createNativeDevice } from './device';
 import { createNativeDocumentPicker } from './documentPicker';
 import { createNativeHaptics } from './haptics';
 import { createIosCallAlert } from './iosCallAlert';
+import { shareIdleTimer } from './iosIdleTimer';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { NativeVideoView } from './NativeVideoView';
 import { createNativeNetwork } from './network';
@@ -26,20 +27,26 @@ import NativeBuildConfiguration from './specs/NativeBuildConfiguration';
 import NativeKioskLock from './specs/NativeKioskLock';
 import NativeLockScreen from './specs/NativeLockScreen';
 
-function createIosRingAdapters() {
+function createIosAdapters(presses: PressSource) {
   const events = createCallKitEvents();
   return {
+    ...shareIdleTimer({
+      callAudio: createNativeCallAudio(),
+      kioskLock: NativeKioskLock,
+    }),
     callAlert: createIosCallAlert(events),
+    notifications: createNativeNotifications(presses),
     pushGateway: createIosPushGateway(events),
   };
 }
 
-function createAndroidRingAdapters(
-  presses: PressSource,
-  permissions: Permissions,
-) {
+function createAndroidAdapters(presses: PressSource, permissions: Permissions) {
+  const callAlert = createAndroidCallAlert(presses, permissions);
   return {
-    callAlert: createAndroidCallAlert(presses, permissions),
+    callAlert,
+    callAudio: createNativeCallAudio(),
+    kioskLock: NativeKioskLock,
+    notifications: createNativeNotifications(presses, callAlert.hasActiveCall),
     pushGateway: createAndroidPushGateway(),
   };
 }
@@ -53,23 +60,20 @@ export function createNativePlatform(): Platform {
 
   return {
     ...(device.os === 'ios'
-      ? createIosRingAdapters()
-      : createAndroidRingAdapters(presses, permissions)),
+      ? createIosAdapters(presses)
+      : createAndroidAdapters(presses, permissions)),
     serverUrl: NativeBuildConfiguration.getServerUrl().replace(/\/+$/, ''),
     appLifecycle: createNativeAppLifecycle(),
     backgroundConnection: createNativeBackgroundConnection(),
     backgroundTimer: createNativeBackgroundTimer(),
     cacheStorage: createAsyncStorage('cache'),
-    callAudio: createNativeCallAudio(),
     callMedia: createNativeCallMedia(),
     cryptography: createNativeCryptography(),
     device,
     documentPicker: createNativeDocumentPicker(),
     haptics: createNativeHaptics(),
-    kioskLock: NativeKioskLock,
     lockScreen: NativeLockScreen,
     network: createNativeNetwork(),
-    notifications: createNativeNotifications(presses),
     permissions,
     secureStorage: createNativeSecureStorage(),
     sharing: createNativeSharing(),

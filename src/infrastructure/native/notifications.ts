@@ -5,7 +5,14 @@ import type {
 import { createBufferedEmitter } from './bufferedEmitter';
 import { ANDROID_DEFAULTS, notifee, type PressSource } from './notifee';
 
-export function createNativeNotifications(presses: PressSource): Notifications {
+/**
+ * Android plays one sound a second for each app, so the arrival that accompanies every call could
+ * mute its ringtone. Notifications therefore use a silent channel while `hasActiveCall` is true.
+ */
+export function createNativeNotifications(
+  presses: PressSource,
+  hasActiveCall = () => false,
+): Notifications {
   const targets = createBufferedEmitter<NotificationTarget>();
 
   // On iOS, Notifee also reports presses on remote notifications, which carry the same keys.
@@ -29,7 +36,7 @@ export function createNativeNotifications(presses: PressSource): Notifications {
         data: alertId ? { buildingId, alertId } : { buildingId },
         android: {
           ...ANDROID_DEFAULTS,
-          channelId: category,
+          channelId: hasActiveCall() ? 'alertsDuringCalls' : category,
           showTimestamp: true,
         },
         ios: { sound: 'default' },
