@@ -72,23 +72,37 @@ describe('an expired access token', () => {
   });
 });
 
-test('a launch before the first unlock restores the session once the app is opened', async () => {
-  const platform = createFakePlatform((await startFakeServer()).url);
-  await createTokenStorage(platform.secureStorage).writeTokens(TOKENS);
-  platform.appLifecycle.setForeground(false);
-  const lockedRead = jest
-    .spyOn(platform.secureStorage, 'getItem')
-    .mockRejectedValue(new Error('Keychain locked'));
-  const { container } = createApp(platform);
-  registerCleanup(container.stopApp);
-  await waitFor(() => expect(lockedRead).toHaveBeenCalled());
+describe('a launch before the first unlock', () => {
+  /** Resolves with the keychain readable again, as after the first unlock. */
+  async function launchWithLockedKeychain() {
+    const platform = createFakePlatform((await startFakeServer()).url);
+    await createTokenStorage(platform.secureStorage).writeTokens(TOKENS);
+    platform.appLifecycle.setForeground(false);
+    const lockedRead = jest
+      .spyOn(platform.secureStorage, 'getItem')
+      .mockRejectedValue(new Error('Keychain locked'));
+    const { container } = createApp(platform);
+    registerCleanup(container.stopApp);
+    await waitFor(() => expect(lockedRead).toHaveBeenCalled());
+    lockedRead.mockRestore();
+    return { platform, store: container.session.store };
+  }
 
-  lockedRead.mockRestore();
-  platform.appLifecycle.setForeground(true);
+  test('restores the session once the app is opened', async () => {
+    const { platform, store } = await launchWithLockedKeychain();
 
-  await waitFor(() =>
-    expect(container.session.store.getState().status).toBe('signedIn'),
-  );
+    platform.appLifecycle.setForeground(true);
+
+    await waitFor(() => expect(store.getState().status).toBe('signedIn'));
+  });
+
+  test('restores the session at the next push', async () => {
+    const { platform, store } = await launchWithLockedKeychain();
+
+    platform.pushGateway.deliverMessage({ type: 'call', callId: 'call-1' });
+
+    await waitFor(() => expect(store.getState().status).toBe('signedIn'));
+  });
 });
 
 describe('a refresh', () => {

@@ -180,6 +180,28 @@ test('a restored session starts the background connection with no screen', async
   expect(platform.backgroundConnection.startConnection).toHaveBeenCalled();
 });
 
+test('a dropped socket wakes the background connection', async () => {
+  const { platform, server } = await startApp();
+  platform.backgroundConnection.startConnection.mockClear();
+
+  server.disconnectSockets();
+
+  await waitFor(() =>
+    expect(platform.backgroundConnection.startConnection).toHaveBeenCalled(),
+  );
+});
+
+test('a push checks that the socket still reaches the server', async () => {
+  const { platform, server } = await startApp();
+  const previousCount = server.getEvents('clock:sync').length;
+
+  await Promise.all(
+    platform.pushGateway.deliverMessage({ type: 'call', callId: 'call-1' }),
+  );
+
+  expect(server.getEvents('clock:sync')).toHaveLength(previousCount + 1);
+});
+
 test('sign-out leaves no connection, push registration or notification', async () => {
   const { container, platform } = await startApp();
 

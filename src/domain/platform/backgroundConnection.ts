@@ -3,6 +3,7 @@
  * It is a foreground service on Android, and does nothing on iOS, where a push wakes the app.
  */
 export interface BackgroundConnection {
+  /** Each call also keeps the processor awake briefly, so that a dropped socket can reconnect. */
   startConnection(): Promise<void>;
   stopConnection(): Promise<void>;
 }

@@ -1,9 +1,26 @@
 import { queryOptions } from '@tanstack/react-query';
+import { createDeferredSignOut } from '../../data/deferredSignOut';
 import type { ProfileUpdate } from '../../domain/api';
+import type { Platform } from '../../infrastructure/platform';
 import { createAccountService } from '../../infrastructure/services/account.service';
 import type { Core } from '../container/createCore';
 import { PROFILE_QUERY_KEY } from '../container/createSession';
 import { resolveLanguage } from '../i18n';
+
+/** Repeats an offline sign-out whenever the server may have become reachable. */
+function startDeferredSignOut(platform: Platform) {
+  const signOut = createDeferredSignOut(
+    platform.serverUrl,
+    platform.secureStorage,
+  );
+  const retryRequest = () => signOut.sendRequest().catch(() => {});
+
+  platform.network.onConnectivityChange(retryRequest);
+  platform.appLifecycle.onForegroundChange(retryRequest);
+  platform.pushGateway.onMessage(retryRequest);
+  void retryRequest();
+  return signOut;
+}
 
 export function createAccountModule({
   client,
@@ -14,6 +31,7 @@ export function createAccountModule({
   socket,
 }: Core) {
   const service = createAccountService(client);
+  const deferredSignOut = startDeferredSignOut(platform);
   const profileQuery = queryOptions({
     queryKey: PROFILE_QUERY_KEY,
     queryFn: service.getProfile,
@@ -68,9 +86,14 @@ export function createAccountModule({
     async signOut() {
       // The server closes the socket, and its reconnection would report an expired session.
       socket.disconnect();
-      // An unreachable server must not keep the user's data on this phone.
-      await service.signOut().catch(() => {});
-      await session.endSession();
+      try {
+        await service.signOut();
+      } catch {
+        await deferredSignOut.saveRequest();
+      } finally {
+        // An unreachable server must not keep the user's data on this phone.
+        await session.endSession();
+      }
     },
     async signOutDevice(sessionId: string) {
       await service.signOutDevice(sessionId);

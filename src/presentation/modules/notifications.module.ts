@@ -52,8 +52,8 @@ function openPressedNotifications({ navigation, platform, session }: Core) {
   });
 }
 
-function holdBackgroundConnection({ platform, session }: Core) {
-  const { appLifecycle, backgroundConnection } = platform;
+function holdBackgroundConnection({ platform, session, socket }: Core) {
+  const { appLifecycle, backgroundConnection, pushGateway } = platform;
 
   async function applySessionStatus() {
     const { status } = session.store.getState();
@@ -67,6 +67,14 @@ function holdBackgroundConnection({ platform, session }: Core) {
 
   session.store.subscribe(applySessionStatus);
   appLifecycle.onForegroundChange(applySessionStatus);
+  // A sleeping Android phone runs no timer, so its socket would reconnect only at the next alarm.
+  socket.onStatusChange(async status => {
+    if (status === 'connecting' || status === 'offline') {
+      await applySessionStatus();
+    }
+  });
+  // A push resumes a suspended iPhone, whose socket must be replaced before Answer needs it.
+  pushGateway.onMessage(() => socket.checkConnection({ shouldResync: false }));
 }
 
 export function createNotificationsModule(core: Core) {
