@@ -38,7 +38,7 @@ async def find_readable_alert(
 async def get_alert(context: AppContext, member: Member, alert_id: UUID) -> AlertRead:
     async with context.open_read_session() as session:
         alert, call = await find_readable_alert(session, member, alert_id)
-    return serialize_alert(alert, call, member.building.timezone, context.clock.get_time())
+    return serialize_alert(context, alert, call, member.building.timezone)
 
 
 def _list_query_conditions(member: Member, query: AlertQuery) -> list[ColumnElement[bool]]:
@@ -71,10 +71,9 @@ async def list_alerts(context: AppContext, member: Member, query: AlertQuery) ->
     async with context.open_read_session() as session:
         rows = (await session.exec(statement)).all()
     page_rows, next_cursor = split_page(rows, query, lambda row: (row[0].at, row[0].id))
-    now = context.clock.get_time()
     time_zone = member.building.timezone
     return AlertPage(
-        items=[serialize_alert(alert, call, time_zone, now) for alert, call in page_rows],
+        items=[serialize_alert(context, alert, call, time_zone) for alert, call in page_rows],
         next_cursor=next_cursor,
     )
 

@@ -19,16 +19,15 @@ async def review_alert(
     context: AppContext, manager: Member, alert_id: UUID, review: AlertReview
 ) -> AlertRead:
     """Record the first review. A later one changes nothing and returns the stored review."""
-    now = context.clock.get_time()
     async with context.begin() as transaction:
         alert, call = await find_readable_alert(transaction.session, manager, alert_id)
         await transaction.session.refresh(alert, with_for_update=True)
         if alert.state == AlertState.OPEN:
             alert.state = review.state
             alert.reviewer_name = manager.user.display_name
-            alert.reviewed_at = now
+            alert.reviewed_at = context.clock.get_time()
             await emit_alert_update(transaction, alert)
-    return serialize_alert(alert, call, manager.building.timezone, now)
+    return serialize_alert(context, alert, call, manager.building.timezone)
 
 
 async def mark_alerts_read(context: AppContext, member: Member) -> None:

@@ -114,7 +114,7 @@ async def _insert_and_publish(transaction: Transaction, alert: Alert, call: Call
 
     building = await session.get_one(Building, alert.building_id)
     transaction.emit(
-        AlertNewEvent(alert=serialize_alert(alert, call, building.timezone, alert.created_at)),
+        AlertNewEvent(alert=serialize_alert(transaction.context, alert, call, building.timezone)),
         *await list_audience_rooms(session, alert),
     )
     if alert.snapshot_due_at is not None:

@@ -7,6 +7,7 @@ from sqlmodel import col, select
 
 from perron.alerts.errors import SnapshotTooLargeError
 from perron.alerts.queries import find_readable_alert
+from perron.alerts.serialization import is_snapshot_available
 from perron.alerts.service import emit_alert_update
 from perron.alerts.snapshot_images import convert_to_jpeg
 from perron.auth.callers import KioskCaller, Member
@@ -48,6 +49,6 @@ async def save_snapshot(
 async def read_snapshot(context: AppContext, member: Member, alert_id: UUID) -> bytes:
     async with context.open_read_session() as session:
         alert, _ = await find_readable_alert(session, member, alert_id)
-    if alert.snapshot_key is None:
+    if alert.snapshot_key is None or not is_snapshot_available(context, alert):
         raise NotFoundError(f"Alert {alert_id} has no snapshot")
     return await context.gateways.snapshots.read_file(alert.snapshot_key)

@@ -98,3 +98,26 @@ async def test_late_upload_is_refused(client, clock, kiosk, alert):
     response = await upload_snapshot(client, kiosk, alert)
 
     assert response.status_code == 404
+
+
+@pytest.mark.parametrize(("age_days", "expected_status"), [(29, 200), (30, 404)])
+async def test_snapshot_expires_without_the_retention_job(
+    client, clock, factory, building, kiosk, alert, age_days, expected_status
+):
+    await upload_snapshot(client, kiosk, alert)
+    clock.advance(days=age_days)
+    manager = await factory.create_manager(building)
+
+    response = await client.get(f"{get_alert_path(alert)}/snapshot", headers=manager.headers)
+
+    assert response.status_code == expected_status
+
+
+async def test_expired_snapshot_has_no_url(client, clock, factory, building, kiosk, alert):
+    await upload_snapshot(client, kiosk, alert)
+    clock.advance(days=30)
+    manager = await factory.create_manager(building)
+
+    response = await client.get(get_alert_path(alert), headers=manager.headers)
+
+    assert response.json()["snapshotUrl"] is None
