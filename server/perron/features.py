@@ -1,7 +1,6 @@
 """The routers of every feature."""
 
 import perron.access_codes.routes
-import perron.access_codes.tasks
 import perron.access_log.routes
 import perron.alerts.routes
 import perron.auth.routes
@@ -56,7 +55,6 @@ SOCKET_ROUTERS = (
 )
 
 TASK_ROUTERS = (
-    perron.access_codes.tasks.task_router,
     perron.calls.tasks.task_router,
     perron.devices.tasks.task_router,
     perron.kiosks.tasks.task_router,

@@ -43,6 +43,16 @@ async def test_failures_older_than_two_minutes_do_not_count(keypad, clock):
     assert result["outcome"] == "not_valid"
 
 
+async def test_revoked_code_is_a_failed_attempt(codes, keypad):
+    code = await codes.create_code()
+    await codes.revoke_code(code)
+    await keypad.enter_unknown_codes(4)
+
+    result = await keypad.enter_code(code.digits)
+
+    assert result["outcome"] == "locked"
+
+
 async def test_one_lock_raises_one_anomaly(keypad, factory):
     await keypad.enter_unknown_codes(7)
 
@@ -98,6 +108,12 @@ async def test_unresponsive_door_is_not_a_failed_attempt(codes, keypad):
     results = [await keypad.enter_code(code.digits) for _ in range(6)]
 
     assert {result["outcome"] for result in results} == {"no_response"}
+
+
+async def test_twentieth_failure_in_an_hour_causes_no_long_lock(keypad, clock, factory):
+    await record_twenty_failures(keypad, clock)
+
+    assert await get_lock_seconds(factory) == 60
 
 
 @pytest.mark.parametrize("further_failure_count", [1, 2])

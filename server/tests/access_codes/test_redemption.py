@@ -1,4 +1,5 @@
 import asyncio
+import logging
 from dataclasses import replace
 from uuid import uuid4
 
@@ -6,6 +7,7 @@ import pytest
 
 from perron.core.clock import to_epoch_ms
 from perron.models.alert import Alert
+from tests.support.controllers import connect_fake_controller
 from tests.support.unlocks import list_outcomes, list_settled_events
 from tests.support.waiting import wait_until
 
@@ -60,6 +62,33 @@ async def test_twenty_simultaneous_entries_of_a_one_use_code_open_once(codes, ke
 
     assert [result["outcome"] for result in results].count("opened") == 1
     assert len(controller.commands) == 1
+
+
+async def test_simultaneous_entries_at_four_entry_points_open_one_door(
+    codes, keypad, factory, building, connect_socket
+):
+    entry_points = [await factory.create_entry_point(building, name=name) for name in "ABCD"]
+    for entry_point in entry_points:
+        await connect_fake_controller(factory, connect_socket, entry_point)
+    keypads = [replace(keypad, login=await factory.create_kiosk(row)) for row in entry_points]
+    code = await codes.create_code(maxUses=1, entryPointIds=[str(row.id) for row in entry_points])
+
+    results = await asyncio.gather(*(keypad.enter_code(code.digits) for keypad in keypads))
+
+    assert [result["outcome"] for result in results].count("opened") == 1
+
+
+async def test_digits_are_not_logged(
+    codes, keypad, controller, caplog, capsys, stub_generated_digits
+):
+    caplog.set_level(logging.INFO)
+    stub_generated_digits("004217")
+
+    await keypad.enter_code((await codes.create_code()).digits)
+
+    log_text = caplog.text + capsys.readouterr().out
+    assert "submit_code_entry" in log_text
+    assert "004217" not in log_text
 
 
 async def test_code_is_refused_after_its_last_use(codes, keypad, controller, factory):

@@ -1,10 +1,12 @@
 import pytest
 
+from perron.models.access_code import AccessCode
 from perron.models.alert import Alert
 from perron.models.sign_in_challenge import SignInChallenge
 from perron.models.unlock_event import UnlockEvent
 from perron.models.user_session import UserSession
 from perron.retention import service
+from tests.support.access_codes import CodesApi
 from tests.support.alerts import create_anomaly, upload_snapshot
 from tests.support.unlock_events import create_unlock_event
 
@@ -48,3 +50,16 @@ async def test_sign_in_records_are_deleted_once_expired(
 
     assert len(await factory.list_rows(UserSession)) == expected_row_count
     assert len(await factory.list_rows(SignInChallenge)) == expected_row_count
+
+
+@pytest.mark.parametrize(("age_days", "expected_row_count"), [(371, 1), (373, 0)])
+async def test_seven_day_code_is_kept_for_a_year_after_its_window(
+    client, context, clock, factory, entry_point, resident, age_days, expected_row_count
+):
+    codes = CodesApi(client, resident, entry_point)
+    await codes.create_code(window={"durationMinutes": 7 * 24 * 60})
+    clock.advance(days=age_days)
+
+    await service.delete_expired_activity(context)
+
+    assert len(await factory.list_rows(AccessCode)) == expected_row_count
