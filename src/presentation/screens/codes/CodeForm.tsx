@@ -3,13 +3,17 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
-import { zAccessCodeCreate, type EntryPointSummary } from '../../../domain/api';
+import {
+  zAccessCodeCategory,
+  zAccessCodeCreate,
+  type EntryPointSummary,
+} from '../../../domain/api';
 import { findWindowError, getPresetWindow } from '../../../domain/codeWindow';
-import { Button, FieldError, TextField } from '../../components';
+import { Button, FieldError, TextField, TilePicker } from '../../components';
 import { SPACING } from '../../constants';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useIsOffline } from '../../hooks/useIsOffline';
-import { CategoryPicker } from './CategoryPicker';
+import { CATEGORY_ICONS } from './codeAppearance';
 import { EntryPointPicker } from './EntryPointPicker';
 import { useBuildingTime } from './useBuildingTime';
 import { UseCountStepper } from './UseCountStepper';
@@ -76,7 +80,16 @@ export function CodeForm({
 
   return (
     <View style={styles.form}>
-      <CategoryPicker value={category.value} onChange={category.onChange} />
+      <TilePicker
+        label={t('codes.form.category')}
+        options={zAccessCodeCategory.options.map(value => ({
+          value,
+          label: t(`codes.category.${value}`),
+          icon: CATEGORY_ICONS[value],
+        }))}
+        value={category.value}
+        onChange={category.onChange}
+      />
       <TextField
         label={t('codes.form.label')}
         placeholder={defaultLabel}

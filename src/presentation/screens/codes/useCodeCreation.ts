@@ -17,8 +17,6 @@ export function useCodeCreation() {
   );
 
   return useMutation({
-    // The result holds the digits, which must leave memory when the sheet closes.
-    gcTime: 0,
     mutationFn(values: CodeFormValues) {
       lastAttempt.current = {
         requestId:
