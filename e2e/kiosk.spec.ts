@@ -6,7 +6,6 @@ import {
   setDeviceState,
   test,
 } from './support';
-import { createCodeThroughApi } from './support/codes';
 import {
   getButton,
   openKiosksTab,
@@ -105,24 +104,4 @@ test('a tablet leaves kiosk mode when a manager unpairs it', async ({
 
   await expect(tablet.getByText('This tablet was unpaired')).toBeVisible();
   await expect(phone.getByText('No kiosks yet')).toBeVisible();
-});
-
-test('an accepted code stores a snapshot of the visitor', async ({
-  building,
-  createApiClient,
-  database,
-  openKiosk,
-}) => {
-  const { code } = await createCodeThroughApi(
-    await createApiClient(building.resident),
-    building,
-  );
-  const tablet = await openKiosk(building);
-  await getButton(tablet, 'Enter code').click();
-
-  await pressDigits(tablet, code);
-
-  await expect
-    .poll(() => database.listRows('alerts', { building_id: building.id }))
-    .toMatchObject([{ is_snapshot_stored: true }]);
 });

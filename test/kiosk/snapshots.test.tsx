@@ -55,3 +55,17 @@ test('the camera closes when a visitor leaves the keypad', async () => {
 
   await waitFor(() => expect(platform.callMedia.getOpenKinds()).toEqual([]));
 });
+
+test('a snapshot requested after "Door open" does not restart the camera', async () => {
+  const { platform, server } = await renderKiosk();
+  server.stub(UPLOAD_ROUTE);
+  server.stub('POST /kiosk/code-entries', buildCodeEntryResult('opened'));
+  await pressButton('Enter code');
+  pressDigits('004217');
+  await screen.findByText('Door open');
+
+  server.emit('snapshot:request', { alertId: ALERT_ID });
+
+  await waitFor(() => expect(server.getRequests(UPLOAD_ROUTE)).toHaveLength(1));
+  expect(platform.callMedia.openCamera).toHaveBeenCalledTimes(1);
+});

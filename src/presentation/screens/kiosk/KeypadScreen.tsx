@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { CodeEntryResult, KioskConfiguration } from '../../../domain/api';
@@ -31,14 +30,6 @@ export function KeypadScreen({
     kiosk.socket.getServerTimeMs,
   );
   const entry = useMutation({ mutationFn: kiosk.submitCode });
-
-  // A camera that opened only after the sixth digit would photograph an empty doorway.
-  useEffect(() => {
-    const opening = kiosk.camera.openCamera();
-    return () => {
-      void opening.then(capture => capture?.release());
-    };
-  }, [kiosk]);
 
   function showResult({ outcome, openDurationMs }: CodeEntryResult) {
     platform.haptics.playPattern(outcome === 'opened' ? 'success' : 'error');

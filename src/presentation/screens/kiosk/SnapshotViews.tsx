@@ -15,12 +15,6 @@ export function SnapshotViews() {
 }
 
 const styles = StyleSheet.create({
-  view: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    width: 480,
-    maxWidth: '100%',
-    aspectRatio: 4 / 3,
-  },
+  // Frames rotate with the screen. A landscape view would crop a visitor's head from a portrait frame.
+  view: { position: 'absolute', top: 0, left: 0, width: '50%', height: '50%' },
 });

@@ -19,6 +19,7 @@ import {
 } from './kioskRoute';
 import { ManagerPinScreen } from './ManagerPinScreen';
 import { PrivacyScreen } from './PrivacyScreen';
+import { useCodeEntryCamera } from './useCodeEntryCamera';
 import { useInactivity } from './useInactivity';
 import { useIsKioskOffline } from './useIsKioskOffline';
 
@@ -42,6 +43,8 @@ export function VisitorFlow({
   if (isUnavailable && needsServer(route)) {
     setRoute(IDLE_ROUTE);
   }
+
+  useCodeEntryCamera(route);
 
   useLayoutEffect(() => {
     void kiosk.i18n.changeLanguage(configuration.language);
