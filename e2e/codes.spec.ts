@@ -161,7 +161,6 @@ test('acceptance 12: offline, Codes lists cached codes and disables Create', asy
     building,
   );
   const phone = await openPhone(building.resident);
-  await openCodes(phone);
   await expect.poll(() => readDeviceStorage(phone)).toContain(accessCode.id);
 
   await setDeviceState(phone, { isOnline: false });
@@ -188,6 +187,33 @@ test('four taps from Home share a code that opens the door', async ({
   await openKeypad(kiosk);
   await pressDigits(kiosk, normalizeDigitCode(sharedText!));
   await expect(kiosk.getByText('Door open')).toBeVisible();
+});
+
+test.describe('on a phone in Tokyo', () => {
+  test.use({ timezoneId: 'Asia/Tokyo' });
+
+  test('a window that starts at 09:00 in Vancouver opens at 16:00Z', async ({
+    createBuilding,
+    database,
+    openPhone,
+  }) => {
+    const building = await createBuilding({ timezone: 'America/Vancouver' });
+    const phone = await openPhone(building.resident);
+    const sheet = await openCreateSheet(phone);
+
+    await sheet.getByRole('radio', { name: 'Tomorrow' }).click();
+    await sheet.getByRole('button', { name: 'From' }).click();
+    await phone.locator('input[type=time]').fill('09:00');
+    await phone.getByRole('button', { name: 'Confirm' }).click();
+    await sheet.getByRole('button', { name: 'Create code' }).click();
+
+    await expect(phone.getByText(DISPLAYED_CODE_PATTERN)).toBeVisible();
+    await expect(phone.getByText(/Tomorrow, 9:00\sa\.m\./)).toBeVisible();
+    const [row] = await database.listRows('access_codes', {
+      building_id: building.id,
+    });
+    expect(new Date(row.valid_from).toISOString()).toContain('T16:00:00');
+  });
 });
 
 test('the digits of a new code are not stored on the phone', async ({

@@ -1,6 +1,12 @@
-import type { Route } from '@playwright/test';
-import { expect, POPULATED_BUILDING, setDeviceState, test } from '../support';
+import {
+  expect,
+  POPULATED_BUILDING,
+  restartWithEmptyCache,
+  setDeviceState,
+  test,
+} from '../support';
 import { openAlertsTab, waitForDeviceToken } from '../support/alerts';
+import { suspendRequests } from '../support/requests';
 
 test("a resident's alerts", async ({
   captureScreen,
@@ -95,18 +101,17 @@ test('the list without alerts', async ({
   t,
 }) => {
   const phone = await openPhone(building.resident);
-  const pendingRoute = new Promise<Route>(resolve =>
-    phone.route('**/alerts', resolve, { times: 1 }),
-  );
+  const failRequests = await suspendRequests(phone, '**/alerts');
+  await restartWithEmptyCache(phone);
 
   await openAlertsTab(phone, t);
-  const route = await pendingRoute;
   await captureScreen(phone, 'alerts-loading');
 
-  await route.fulfill({ status: 500 });
+  await failRequests();
   await expect(phone.getByText(t('common.loadError.title'))).toBeVisible();
   await captureScreen(phone, 'alerts-error');
 
+  await phone.unroute('**/alerts');
   await phone.getByRole('button', { name: t('common.retry') }).click();
   await expect(phone.getByText(t('alerts.empty.title'))).toBeVisible();
   await captureScreen(phone, 'alerts-empty');

@@ -1,7 +1,8 @@
-import type { Page, Route } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import {
   expect,
   POPULATED_BUILDING,
+  restartWithEmptyCache,
   setDeviceState,
   test as baseTest,
   type TestBuilding,
@@ -11,6 +12,7 @@ import {
   DISPLAYED_CODE_PATTERN,
   swipeRowLeft,
 } from '../support/codes';
+import { suspendRequests } from '../support/requests';
 
 const LIST_URL_PATTERN = '**/access-codes*';
 const LONGEST_LABEL = 'Marie-Ève Tremblay-Beauchamp et sa tante';
@@ -137,14 +139,12 @@ test('code list that fails to load', async ({
   t,
 }) => {
   const phone = await openPhone(building.resident);
-  const heldRoutes: Route[] = [];
-  await phone.route(LIST_URL_PATTERN, route => heldRoutes.push(route));
+  const failRequests = await suspendRequests(phone, LIST_URL_PATTERN);
+  await restartWithEmptyCache(phone);
   await phone.getByRole('tab', { name: t('codes.title') }).click();
   await captureScreen(phone, 'codes-loading');
 
-  const failRequest = (route: Route) => route.fulfill({ status: 500 });
-  await phone.route(LIST_URL_PATTERN, failRequest);
-  await Promise.all(heldRoutes.map(failRequest));
+  await failRequests();
   await expect(phone.getByText(t('common.loadError.title'))).toBeVisible();
   await captureScreen(phone, 'codes-error');
 });

@@ -37,3 +37,11 @@ export async function setDeviceState(
 ) {
   await page.evaluate(state => window.deviceSimulator.setState(state), inputs);
 }
+
+/** Restarts the app without its cached server data, so that every list is requested again. */
+export async function restartWithEmptyCache(phone: Page) {
+  await phone.addInitScript(() =>
+    localStorage.removeItem('phone:cache:queries'),
+  );
+  await phone.reload();
+}

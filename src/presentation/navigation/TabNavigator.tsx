@@ -5,6 +5,7 @@ import { useUnreadAlertCount } from '../screens/alerts/useUnreadAlertCount';
 import { CodesScreen } from '../screens/codes/CodesScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { OfflineListLoader } from './OfflineListLoader';
 import type { TabParamList } from './rootStack';
 import { createTabOptions, renderTabBar } from './TabBar';
 
@@ -21,30 +22,33 @@ export function TabNavigator() {
   };
 
   return (
-    <Tab.Navigator tabBar={renderTabBar}>
-      <Tab.Screen
-        name="Home"
-        component={HomeScreen}
-        options={createTabOptions(t('home.tabs.home'), 'home')}
-      />
-      <Tab.Screen
-        name="Codes"
-        component={CodesScreen}
-        options={createTabOptions(t('home.tabs.codes'), 'pin')}
-      />
-      <Tab.Screen
-        name="Alerts"
-        component={AlertsScreen}
-        options={{
-          ...createTabOptions(t('home.tabs.alerts'), 'notifications'),
-          ...unreadOptions,
-        }}
-      />
-      <Tab.Screen
-        name="Settings"
-        component={SettingsScreen}
-        options={createTabOptions(t('home.tabs.settings'), 'settings')}
-      />
-    </Tab.Navigator>
+    <>
+      <OfflineListLoader />
+      <Tab.Navigator tabBar={renderTabBar}>
+        <Tab.Screen
+          name="Home"
+          component={HomeScreen}
+          options={createTabOptions(t('home.tabs.home'), 'home')}
+        />
+        <Tab.Screen
+          name="Codes"
+          component={CodesScreen}
+          options={createTabOptions(t('home.tabs.codes'), 'pin')}
+        />
+        <Tab.Screen
+          name="Alerts"
+          component={AlertsScreen}
+          options={{
+            ...createTabOptions(t('home.tabs.alerts'), 'notifications'),
+            ...unreadOptions,
+          }}
+        />
+        <Tab.Screen
+          name="Settings"
+          component={SettingsScreen}
+          options={createTabOptions(t('home.tabs.settings'), 'settings')}
+        />
+      </Tab.Navigator>
+    </>
   );
 }
