@@ -11,7 +11,6 @@ from pathlib import Path
 from typing import Annotated, NoReturn
 
 import typer
-from gpiozero import Device, GPIOZeroError
 
 from perron_controller.clock import create_linux_clock
 from perron_controller.config import ConfigError, ControllerConfig, load_config
@@ -19,6 +18,7 @@ from perron_controller.connection import ServerConnection
 from perron_controller.controller import Controller
 from perron_controller.door import create_door
 from perron_controller.hardware import POLL_INTERVAL_SECONDS, open_hardware
+from perron_controller.pin_factory import PinAccessError, open_pin_factory
 from perron_controller.relay import Relay
 from perron_controller.wiring_check import describe_changes, describe_initial_states
 
@@ -39,8 +39,9 @@ app = typer.Typer(
 def run_controller(config_path: ConfigOption = DEFAULT_CONFIG_PATH) -> None:
     """Connect to the server and operate the door."""
     logging.basicConfig(level=logging.INFO, format="%(levelname)s %(message)s")
+    config = _load_config_or_exit(config_path)
     with _exit_on_setup_error(), suppress(asyncio.CancelledError):
-        asyncio.run(_run_until_terminated(load_config(config_path)))
+        asyncio.run(_run_until_terminated(config))
 
 
 @app.command()
@@ -50,10 +51,12 @@ def check_wiring(
     seconds: Annotated[float, typer.Option(min=0, help="How long to watch the inputs.")] = 600,
 ) -> None:
     """Print each input as it changes. Stop the service first, since it holds the pins."""
+    config = _load_config_or_exit(config_path)
     clock = create_linux_clock()
     with (
         _exit_on_setup_error(),
-        open_hardware(load_config(config_path), Device.pin_factory, clock) as hardware,
+        open_pin_factory() as pin_factory,
+        open_hardware(config, pin_factory, clock) as hardware,
     ):
         typer.echo("\n".join(describe_initial_states(hardware)))
         if pulse:
@@ -70,26 +73,35 @@ def check_wiring(
 
 @app.command()
 def reset_relay(config_path: ConfigOption = DEFAULT_CONFIG_PATH) -> None:
-    """Drive the relay off. The service runs this after every stop, including a crash."""
-    with _exit_on_setup_error():
-        Relay(load_config(config_path).relay, Device.pin_factory, create_linux_clock()).close()
+    """Switch the relay off. The service runs this after every stop, including a crash."""
+    config = _load_config_or_exit(config_path)
+    with _exit_on_setup_error(), open_pin_factory() as pin_factory:
+        Relay(config.relay, pin_factory, create_linux_clock()).close()
 
 
 async def _run_until_terminated(config: ControllerConfig) -> None:
     connection = ServerConnection(str(config.server_url), config.credential.get_secret_value())
-    with create_door(config, Device.pin_factory, create_linux_clock()) as door:
+    with (
+        open_pin_factory() as pin_factory,
+        create_door(config, pin_factory, create_linux_clock()) as door,
+    ):
         task = asyncio.create_task(Controller(door, connection).run())
         asyncio.get_running_loop().add_signal_handler(signal.SIGTERM, task.cancel)
         await task
+
+
+def _load_config_or_exit(config_path: Path) -> ControllerConfig:
+    try:
+        return load_config(config_path)
+    except ConfigError as error:
+        _exit_with_message(str(error))
 
 
 @contextmanager
 def _exit_on_setup_error() -> Iterator[None]:
     try:
         yield
-    except ConfigError as error:
-        _exit_with_message(str(error))
-    except GPIOZeroError as error:
+    except PinAccessError as error:
         _exit_with_message(f"Cannot use the GPIO pins: {error}")
     except sqlite3.Error as error:
         _exit_with_message(f"Cannot use the file at database_path: {error}")

@@ -1,4 +1,4 @@
-"""The running program: polls the door and keeps it in step with the server."""
+"""The running program: polls the door and synchronizes it with the server."""
 
 import asyncio
 import logging
@@ -120,12 +120,15 @@ class Controller:
 
         entry = CodeEntry(code=code, deadline_ms=now_ms + CODE_ENTRY_TIMEOUT_MS)
         try:
+            # Just after a reconnection, the server would accept a code that was spent offline.
+            await self._synchronizer.replay_offline_entries()
             await self._connection.send_request(
                 "controller:code-entry", entry.model_dump(mode="json")
             )
         except (ConnectionLostError, RequestRefusedError) as error:
             # No fallback to the cache: the server may have spent the use already.
             logger.warning("Code entry %s failed: %s", entry.request_id, error)
+            self._door.record_unanswered_entry(entry.request_id)
         # Fetches the new failure count, so that cutting the network does not lift a lockout.
         self._synchronizer.request_pass()
 

@@ -3,6 +3,7 @@
 import sqlite3
 from collections.abc import Iterator
 from contextlib import closing, contextmanager
+from uuid import UUID
 
 from gpiozero import Factory
 
@@ -11,12 +12,19 @@ from perron_controller.command_gate import CommandGate
 from perron_controller.config import ControllerConfig, MonitorConfig
 from perron_controller.database import open_database, read_document, write_document
 from perron_controller.hardware import Hardware, open_hardware
+from perron_controller.incidents import IncidentStore
 from perron_controller.journal import Journal
 from perron_controller.keypad import CodeBuffer
 from perron_controller.loitering_monitor import LoiteringMonitor
 from perron_controller.offline_codes import OfflineCodes
 from perron_controller.opening_monitor import OpeningMonitor
-from perron_controller.protocol import DoorPosition, HeartbeatReply, Report, UnlockCommand
+from perron_controller.protocol import (
+    DoorPosition,
+    HeartbeatReply,
+    OfflineEntryReport,
+    Report,
+    UnlockCommand,
+)
 
 OFFLINE_OPEN_DURATION_MS = 5000
 SERVER_SETTINGS_DOCUMENT = "server_settings"
@@ -32,7 +40,7 @@ class Door:
     ) -> None:
         self.clock = ServerClock(database, host_clock)
         self.journal = Journal(database, self.clock)
-        self.command_gate = CommandGate(database, self.clock, self.journal, self._obey_command)
+        self.command_gate = CommandGate(database, self.clock, self.journal, self._apply_command)
         self.offline_codes = OfflineCodes(database, self.clock, self.journal)
         self.has_keypad = hardware.keypad is not None
         self._hardware = hardware
@@ -42,6 +50,10 @@ class Door:
         initial_states = hardware.sensors.states
         self._opening_monitor = OpeningMonitor(config, initial_states, host_clock.read_ms())
         self._loitering_monitor = LoiteringMonitor(config, initial_states, host_clock.read_ms())
+        self._incident_store = IncidentStore(
+            database, host_clock, self._opening_monitor, self._loitering_monitor
+        )
+        self._incident_store.restore_incidents()
         if settings := read_document(database, SERVER_SETTINGS_DOCUMENT, HeartbeatReply):
             self._opening_monitor.server_passage_limit = settings.passage_limit
 
@@ -62,6 +74,7 @@ class Door:
         with self._database:
             for report in reports:
                 self.journal.append_report(report)
+            self._incident_store.save_incidents()
         return reports
 
     def read_code(self) -> str | None:
@@ -74,6 +87,12 @@ class Door:
         if self.offline_codes.redeem_code(code):
             self._release_lock(OFFLINE_OPEN_DURATION_MS)
 
+    def record_unanswered_entry(self, request_id: UUID) -> None:
+        """Journal a refusal. The server ignores it if it has already logged `request_id`."""
+        report = OfflineEntryReport(request_id=request_id, refusal_reason="controller_offline")
+        with self._database:
+            self.journal.append_report(report)
+
     def record_visitor_activity(self, duration_ms: int) -> None:
         self._loitering_monitor.record_activity(self.clock.host.read_ms() + duration_ms)
 
@@ -83,7 +102,7 @@ class Door:
             with self._database:
                 write_document(self._database, SERVER_SETTINGS_DOCUMENT, settings)
 
-    def _obey_command(self, command: UnlockCommand) -> None:
+    def _apply_command(self, command: UnlockCommand) -> None:
         self._release_lock(command.open_duration_ms)
         if command.code_id:
             self.offline_codes.deduct_use(command.code_id)

@@ -1,6 +1,7 @@
 """A Wiegand keypad that sends one 4-bit or 8-bit frame for each key."""
 
-from queue import SimpleQueue
+from collections import deque
+from threading import Lock
 
 from gpiozero import DigitalInputDevice, Factory
 
@@ -22,7 +23,9 @@ KEY_TIMEOUT_MS = 10_000
 class Keypad:
     def __init__(self, config: KeypadConfig, pin_factory: Factory, clock: HostClock) -> None:
         self._clock = clock
-        self._bits: SimpleQueue[str] = SimpleQueue()
+        # Bits arrive on gpiozero's thread, and several frames can arrive between two polls.
+        self._frames_lock = Lock()
+        self._frames: deque[str] = deque()
         self._last_bit_at_ms = 0
         pull_up = config.active_level == "low"
         self._data0 = DigitalInputDevice(config.data0_pin, pull_up=pull_up, pin_factory=pin_factory)
@@ -31,19 +34,27 @@ class Keypad:
         self._data1.when_activated = lambda: self._queue_bit("1")
 
     def read_key(self) -> str | None:
-        """Return the key of a completed frame. Noise and card frames are discarded."""
-        bit_count = self._bits.qsize()
-        if self._clock.read_ms() - self._last_bit_at_ms < FRAME_GAP_MS:
-            return None
-        return KEYS_BY_FRAME.get("".join(self._bits.get() for _ in range(bit_count)))
+        """Return the key of the oldest completed frame. Noise and card frames are discarded."""
+        with self._frames_lock:
+            incomplete_count = 1 if self._is_receiving_frame() else 0
+            if len(self._frames) == incomplete_count:
+                return None
+            return KEYS_BY_FRAME.get(self._frames.popleft())
 
     def close(self) -> None:
         self._data0.close()
         self._data1.close()
 
     def _queue_bit(self, bit: str) -> None:
-        self._last_bit_at_ms = self._clock.read_ms()
-        self._bits.put(bit)
+        with self._frames_lock:
+            if self._is_receiving_frame():
+                self._frames[-1] += bit
+            else:
+                self._frames.append(bit)
+            self._last_bit_at_ms = self._clock.read_ms()
+
+    def _is_receiving_frame(self) -> bool:
+        return bool(self._frames) and self._clock.read_ms() - self._last_bit_at_ms < FRAME_GAP_MS
 
 
 class CodeBuffer:

@@ -26,6 +26,15 @@ class LoiteringMonitor:
         self._activity_until_ms = -math.inf
         self._visit = Visit(now_ms) if initial_states.get("presence") else None
 
+    @property
+    def is_visit_reported(self) -> bool:
+        return self._visit is not None and self._visit.is_reported
+
+    def resume_reported_visit(self, now_ms: int) -> None:
+        """Continue the previous process's incident, even if the sensor is inactive at `now_ms`."""
+        self._visit = self._visit or Visit(now_ms, absent_since_ms=now_ms)
+        self._visit.is_reported = True
+
     def record_activity(self, until_ms: int) -> None:
         """Record a call, code or unlock. The loitering timer restarts at `until_ms`."""
         self._activity_until_ms = until_ms
@@ -34,6 +43,7 @@ class LoiteringMonitor:
         for edge in edges:
             if edge.sensor == "presence":
                 self._handle_edge(edge)
+        self._end_visit_if_due(now_ms)
 
         visit = self._visit
         if visit is None or visit.is_reported or visit.absent_since_ms is not None:
@@ -45,12 +55,13 @@ class LoiteringMonitor:
         return [AnomalyReport(kind="loitering")]
 
     def _handle_edge(self, edge: Edge) -> None:
-        if self._visit is None or self._has_ended(self._visit, edge.at_ms):
-            self._visit = Visit(edge.at_ms)
+        self._end_visit_if_due(edge.at_ms)
+        self._visit = self._visit or Visit(edge.at_ms)
         self._visit.absent_since_ms = None if edge.is_active else edge.at_ms
 
-    def _has_ended(self, visit: Visit, now_ms: int) -> bool:
+    def _end_visit_if_due(self, now_ms: int) -> None:
         # A motion sensor drops out while a person stands still, so a short gap ends nothing.
-        if visit.absent_since_ms is None:
-            return False
-        return now_ms - visit.absent_since_ms >= self._config.absence_seconds * 1000
+        if self._visit is None or self._visit.absent_since_ms is None:
+            return
+        if now_ms - self._visit.absent_since_ms >= self._config.absence_seconds * 1000:
+            self._visit = None

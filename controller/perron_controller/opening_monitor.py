@@ -14,7 +14,8 @@ from perron_controller.protocol import AnomalyKind, AnomalyReport, DoorClosedRep
 class Opening:
     """One incident: from the door opening until it has stayed closed for `reclose_seconds`."""
 
-    opened_at_ms: int
+    opened_at_ms: int | None
+    """None if the door opened before this boot."""
     last_opened_at_ms: int
     closed_at_ms: int | None = None
     passage_count: int = 0
@@ -33,6 +34,18 @@ class OpeningMonitor:
         self._authorized_until_ms = -math.inf
         # The cause of an opening that precedes start-up is unknown, so it is not `forced_open`.
         self._opening = Opening(now_ms, now_ms) if initial_states.get("door_contact") else None
+
+    @property
+    def reported_opening(self) -> Opening | None:
+        return self._opening if self._opening and self._opening.anomaly_ids else None
+
+    def resume_reported_opening(
+        self, anomaly_ids: Mapping[AnomalyKind, UUID], opened_at_ms: int | None
+    ) -> None:
+        """Continue the previous process's incident, if the door is still open."""
+        if self._opening:
+            self._opening.anomaly_ids = dict(anomaly_ids)
+            self._opening.opened_at_ms = opened_at_ms
 
     def authorize_opening(self, until_ms: int) -> None:
         """Record an unlock or exit request that releases the lock until `until_ms`."""
@@ -94,6 +107,8 @@ class OpeningMonitor:
             return []
 
         self._opening = None
+        if opening.opened_at_ms is None:
+            return []
         open_duration_ms = opening.closed_at_ms - opening.opened_at_ms
         return [
             DoorClosedReport(anomaly_id=anomaly_id, open_duration_ms=open_duration_ms)

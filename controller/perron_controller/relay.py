@@ -1,33 +1,38 @@
 """The output that releases the lock."""
 
-from gpiozero import Factory, OutputDevice
+from gpiozero import Factory
 
 from perron_controller.clock import HostClock
 from perron_controller.config import RelayConfig
 
 
 class Relay:
-    """A momentary output. Creating it drives the pin off, whatever a killed process left."""
+    """A momentary output. Creating it switches it off, whatever a killed process left."""
 
     def __init__(self, config: RelayConfig, pin_factory: Factory, clock: HostClock) -> None:
         self._clock = clock
-        self._release_at_ms: int | None = None
-        self._output = OutputDevice(
-            config.pin,
-            active_high=config.active_level == "high",
-            initial_value=False,
-            pin_factory=pin_factory,
-        )
+        self._is_active_high = config.active_level == "high"
+        self._pulse_end_ms: int | None = None
+        self._pin = pin_factory.pin(config.pin)
+        self._switch_off()
 
     def start_pulse(self, duration_ms: int) -> None:
-        self._release_at_ms = self._clock.read_ms() + duration_ms
-        self._output.on()
+        self._pulse_end_ms = self._clock.read_ms() + duration_ms
+        self._pin.output_with_state(self._is_active_high)
 
     def end_pulse_if_due(self) -> None:
-        if self._release_at_ms is not None and self._clock.read_ms() >= self._release_at_ms:
-            self._output.off()
-            self._release_at_ms = None
+        if self._pulse_end_ms is not None and self._clock.read_ms() >= self._pulse_end_ms:
+            self._switch_off()
+            self._pulse_end_ms = None
 
     def close(self) -> None:
-        self._output.off()
-        self._output.close()
+        self._switch_off()
+        self._pin.close()
+
+    def _switch_off(self) -> None:
+        if self._is_active_high:
+            self._pin.output_with_state(False)
+        else:
+            # On lgpio, gpiozero drives a new output low before it writes the requested state,
+            # even in `OutputDevice`. That would switch an active-low relay on at start-up.
+            self._pin.input_with_pull("up")

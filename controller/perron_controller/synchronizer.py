@@ -7,7 +7,7 @@ from typing import NoReturn
 from perron_controller.connection import RequestRefusedError, ServerConnection
 from perron_controller.door import Door
 from perron_controller.journal import JournalEntry
-from perron_controller.protocol import CodeCacheReply
+from perron_controller.protocol import CodeCacheReply, OfflineEntryReport
 from perron_controller.trigger import Trigger
 
 logger = logging.getLogger(__name__)
@@ -33,11 +33,15 @@ class Synchronizer:
         """Run for the lifetime of one connection."""
         while True:
             # The journal is first, so that the cache reflects the uses spent offline.
-            for entry in self._door.journal.list_entries():
-                await self.deliver_entry(entry)
-                await asyncio.sleep(REPLAY_GAP_SECONDS)
+            await self._replay_entries(self._door.journal.list_entries())
             await self._refresh_code_cache()
             await self._pass_requested.wait(PASS_INTERVAL_SECONDS)
+
+    async def replay_offline_entries(self) -> None:
+        entries = self._door.journal.list_entries()
+        await self._replay_entries(
+            [entry for entry in entries if entry.event_name == OfflineEntryReport.event_name]
+        )
 
     async def deliver_entry(self, entry: JournalEntry) -> None:
         try:
@@ -50,6 +54,11 @@ class Synchronizer:
                 self.request_pass()
                 return
         self._door.journal.remove_entry(entry)
+
+    async def _replay_entries(self, entries: list[JournalEntry]) -> None:
+        for entry in entries:
+            await self.deliver_entry(entry)
+            await asyncio.sleep(REPLAY_GAP_SECONDS)
 
     async def _refresh_code_cache(self) -> None:
         cache = None

@@ -3,7 +3,7 @@ from contextlib import ExitStack, closing
 from uuid import uuid4
 
 import pytest
-from gpiozero.pins.mock import MockFactory
+from gpiozero.pins.mock import MockFactory, MockPin
 
 from perron_controller.clock import HostClock
 from perron_controller.config import ControllerConfig
@@ -31,22 +31,32 @@ SENSORS = {
 }
 
 
+class SensorPin(MockPin):
+    """Keeps its level across a restart. `MockPin` returns to the level of its pull resistor."""
+
+    def _set_pull(self, value):
+        self._pull = value
+
+
 class DoorHarness:
     """A door on mock pins and a manual clock, with the server's part played by the test."""
 
-    def __init__(self, database_path, sensors=tuple(SENSORS), **settings):
+    def __init__(self, database_path, sensors=SENSORS, **settings):
+        """`sensors` maps each wired sensor to the settings that differ from `SENSORS`."""
         self.config = ControllerConfig.model_validate(
             {
                 "server_url": "http://127.0.0.1",
                 "credential": "credential",
                 "database_path": database_path,
                 "relay": {"pin": 17, "active_level": "high"},
-                "sensors": {name: SENSORS[name] for name in sensors},
+                "sensors": {name: SENSORS[name] | sensors[name] for name in sensors},
                 "keypad": {"data0_pin": 5, "data1_pin": 6},
                 **settings,
             }
         )
         self.pins = MockFactory()
+        for sensor in SENSORS.values():
+            self.pins.pin(sensor["pin"], pin_class=SensorPin)
         self.relay_pin = self.pins.pin(17)
         self.server_time_ms = 1_800_000_000_000
         self._process = ExitStack()
@@ -103,11 +113,14 @@ class DoorHarness:
             self.set_sensor(name, True)
             self.set_sensor(name, False)
 
-    def send_keypad_frame(self, bits):
+    def send_keypad_bits(self, bits):
         for bit in bits:
             pin = self.pins.pin(6 if bit == "1" else 5)
             pin.drive_low()
             pin.drive_high()
+
+    def send_keypad_frame(self, bits):
+        self.send_keypad_bits(bits)
         self.advance_time(POLL_INTERVAL_MS)
         return self.door.read_code()
 

@@ -1,7 +1,7 @@
+from contextlib import nullcontext
 from pathlib import Path
 
 import pytest
-from gpiozero import Device
 from gpiozero.pins.mock import MockFactory
 from typer.testing import CliRunner
 
@@ -14,9 +14,10 @@ CONFIG = EXAMPLE_PATH.read_text().replace('credential = ""', 'credential = "top-
 
 @pytest.fixture
 def pins(monkeypatch):
-    monkeypatch.setattr(Device, "pin_factory", MockFactory())
+    pin_factory = MockFactory()
+    monkeypatch.setattr(cli, "open_pin_factory", lambda: nullcontext(pin_factory))
     monkeypatch.setattr(cli, "create_linux_clock", lambda: HostClock("boot-id"))
-    return Device.pin_factory
+    return pin_factory
 
 
 @pytest.fixture

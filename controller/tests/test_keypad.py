@@ -35,3 +35,22 @@ def test_card_frame_is_ignored(harness):
     harness.send_keypad_frame("01" * 13)
 
     assert type_keys(harness, "004217") == ["004217"]
+
+
+def test_keys_pressed_between_two_polls_are_all_read(harness):
+    type_keys(harness, "0042")
+
+    harness.send_keypad_bits("0001")
+    harness.advance_time(200)
+    harness.send_keypad_frame("0111")
+
+    assert harness.door.read_code() == "004217"
+
+
+def test_poll_in_mid_frame_does_not_split_the_frame(harness):
+    type_keys(harness, "00421")
+
+    harness.send_keypad_bits("01")
+    harness.door.read_code()
+
+    assert harness.send_keypad_frame("11") == "004217"

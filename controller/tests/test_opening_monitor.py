@@ -1,7 +1,5 @@
 import pytest
 
-from perron_controller.config import MonitorConfig
-from perron_controller.opening_monitor import OpeningMonitor
 from perron_controller.protocol import HeartbeatReply
 
 
@@ -49,6 +47,16 @@ def test_exit_input_authorizes_for_as_long_as_it_is_active(harness):
     assert harness.list_anomaly_kinds() == []
 
 
+def test_exit_input_that_is_still_debouncing_authorizes_the_opening(create_harness):
+    harness = create_harness(sensors={"door_contact": {}, "request_to_exit": {"debounce_ms": 500}})
+    harness.set_sensor("request_to_exit", True, hold_ms=100)
+
+    harness.set_sensor("door_contact", True, hold_ms=100)
+    harness.advance_time(61_000)
+
+    assert harness.list_anomaly_kinds() == ["held_open"]
+
+
 def test_exit_button_does_not_drive_the_relay(harness):
     harness.set_sensor("request_to_exit", True)
 
@@ -56,7 +64,7 @@ def test_exit_button_does_not_drive_the_relay(harness):
 
 
 def test_forced_open_is_off_without_an_exit_sensor(create_harness):
-    harness = create_harness(sensors=["door_contact"])
+    harness = create_harness(sensors={"door_contact": {}})
 
     harness.set_sensor("door_contact", True)
 
@@ -124,13 +132,13 @@ def test_held_open_is_raised_once_for_an_opening(harness):
     assert harness.list_anomaly_kinds() == ["held_open"]
 
 
-def test_door_open_at_start_up_is_held_and_not_forced():
-    states = {"door_contact": True, "request_to_exit": False}
-    monitor = OpeningMonitor(MonitorConfig(), states, now_ms=0)
+def test_door_open_at_start_up_is_held_and_not_forced(harness):
+    unlock_and_open(harness)
 
-    reports = monitor.evaluate_rules([], now_ms=61_000)
+    harness.restart()
+    harness.advance_time(61_000)
 
-    assert [report.kind for report in reports] == ["held_open"]
+    assert harness.list_anomaly_kinds() == ["held_open"]
 
 
 @pytest.mark.parametrize(("count", "expected"), [(4, []), (5, ["tailgating"]), (9, ["tailgating"])])

@@ -1,4 +1,18 @@
 import pytest
+from gpiozero.pins.mock import MockFactory, MockPin
+
+from perron_controller.clock import HostClock
+from perron_controller.config import RelayConfig
+from perron_controller.relay import Relay
+
+
+class LgpioMockPin(MockPin):
+    """Goes low on becoming an output, as with the default level of `lgpio.gpio_claim_output`."""
+
+    def _set_function(self, value):
+        super()._set_function(value)
+        if value == "output":
+            self.state = False
 
 
 @pytest.fixture(params=["high", "low"])
@@ -21,12 +35,16 @@ def test_relay_is_off_after_a_restart_in_mid_pulse(harness):
     assert not harness.is_relay_on
 
 
-def test_start_up_never_toggles_the_relay_pin(harness):
-    harness.relay_pin.clear_states()
+@pytest.mark.parametrize(("active_level", "resting_pull"), [("high", "down"), ("low", "up")])
+def test_start_up_never_toggles_the_relay_pin(active_level, resting_pull):
+    pin_factory = MockFactory(pin_class=LgpioMockPin)
+    pin = pin_factory.pin(17)
+    pin.pull = resting_pull
+    pin.clear_states()
 
-    harness.restart()
+    Relay(RelayConfig(pin=17, active_level=active_level), pin_factory, HostClock("boot-id"))
 
-    assert len(harness.relay_pin.states) == 1
+    assert len(pin.states) == 1
 
 
 def test_relay_is_off_after_a_shutdown_in_mid_pulse(harness):

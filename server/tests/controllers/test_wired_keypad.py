@@ -1,7 +1,11 @@
+import asyncio
+
 import pytest
 
 from perron.models.alert import Alert
 from perron.models.unlock_event import UnlockEvent
+from perron_controller.connection import ConnectionLostError
+from perron_controller.synchronizer import Synchronizer
 from tests.support.unlocks import list_outcomes
 from tests.support.waiting import wait_until
 
@@ -21,6 +25,37 @@ async def test_online_keypad_asks_the_server(door, code, factory):
         lambda: factory.list_rows(UnlockEvent, UnlockEvent.result == "success")
     )
     assert (event.method, event.was_offline, door.wiring.pulse_count) == ("code", False, 1)
+
+
+async def test_entry_that_never_reaches_the_server_is_logged(door, code, factory, monkeypatch):
+    send_request = door.link.send_request
+
+    async def drop_code_entry(event_name, payload):
+        if event_name == "controller:code-entry":
+            raise ConnectionLostError(f"no reply to {event_name}")
+        return await send_request(event_name, payload)
+
+    monkeypatch.setattr(door.link, "send_request", drop_code_entry)
+
+    await door.wiring.type_code(code.digits)
+
+    assert await wait_until(lambda: list_outcomes(factory)) == [("failed", "controller_offline")]
+    assert door.wiring.pulse_count == 0
+
+
+async def test_code_spent_offline_is_refused_before_the_journal_replay(
+    door, code, factory, monkeypatch
+):
+    await door.drop_connection()
+    await door.wiring.type_code(code.digits)
+    monkeypatch.setattr(Synchronizer, "run", lambda _self: asyncio.Event().wait())
+    door.link.outage.set_active(False)
+    await wait_until(lambda: door.is_online)
+
+    await door.wiring.type_code(code.digits)
+
+    await wait_until(lambda: factory.list_rows(UnlockEvent, UnlockEvent.reason == "code_used"))
+    assert door.wiring.pulse_count == 1
 
 
 async def test_one_use_code_works_once_offline_across_a_restart(door, code, factory):
