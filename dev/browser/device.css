@@ -14,6 +14,16 @@ body,
   scrollbar-width: none;
 }
 
+/* Stands in for the line break strategies of AppText, which react-native-web ignores. */
+body {
+  text-wrap-style: pretty;
+}
+
+[role='heading'],
+[style*='text-align: center'] {
+  text-wrap-style: balance;
+}
+
 /* A phone draws no focus ring around a text field. */
 input,
 textarea {
@@ -30,7 +40,8 @@ textarea {
   position: fixed;
   z-index: 100000;
   pointer-events: none;
-  mix-blend-mode: difference;
+  /* Black over a light screen and white over a dark or dimmed one. */
+  --contrasting-backdrop: grayscale(1) brightness(0.7) invert(1) contrast(100);
 }
 
 .status-bar {
@@ -39,7 +50,20 @@ textarea {
   align-items: center;
   justify-content: space-between;
   height: 47px;
+}
+
+.status-bar::before,
+.status-bar::after {
   color: #fff;
+  mix-blend-mode: difference;
+
+  @supports (-webkit-mask-clip: text) {
+    color: transparent;
+    mix-blend-mode: normal;
+    backdrop-filter: var(--contrasting-backdrop);
+    mask-image: linear-gradient(#000, #000);
+    -webkit-mask-clip: text;
+  }
 }
 
 /* Generated content, so that no test query matches it. */
@@ -59,5 +83,5 @@ textarea {
   inset: auto 34% 8px;
   height: 4px;
   border-radius: 2px;
-  background: #ccc;
+  backdrop-filter: var(--contrasting-backdrop);
 }

@@ -25,12 +25,21 @@ function waitForStableDocument(page: Page) {
   );
 }
 
-export async function saveScreenshot(page: Page, path: string) {
-  await page.waitForFunction(
-    () =>
-      document.fonts.status === 'loaded' &&
-      [...document.images].every(image => image.complete),
+/** Runs in the page. A lazy image that is hidden or below the viewport never loads. */
+function areVisibleAssetsLoaded() {
+  const visibleImages = [...document.images].filter(
+    image =>
+      image.checkVisibility() &&
+      image.getBoundingClientRect().top < window.innerHeight,
   );
+  return (
+    document.fonts.status === 'loaded' &&
+    visibleImages.every(image => image.complete)
+  );
+}
+
+export async function saveScreenshot(page: Page, path: string) {
+  await page.waitForFunction(areVisibleAssetsLoaded);
   await waitForStableDocument(page);
   await page.screenshot({ path, animations: 'disabled' });
 }

@@ -39,6 +39,21 @@ test('English and French messages have the same placeholders', () => {
   expect(listPlaceholders('fr')).toEqual(listPlaceholders('en'));
 });
 
+test.each([
+  ['a straight apostrophe or quotation mark', /['"]/],
+  ['a space before ?, ! or ;', /\s[?!;]/],
+  [
+    'a colon or guillemet without its no-break space',
+    /[^\u00a0][:»]|«[^\u00a0]/,
+  ],
+])('no French message has %s', (_description, pattern) => {
+  const matches = listMessages('fr').filter(([, message]) =>
+    pattern.test(message),
+  );
+
+  expect(matches).toEqual([]);
+});
+
 test('French treats zero as singular', () => {
   const { t } = createI18n('fr');
 

@@ -24,6 +24,9 @@ export function AppText({
   return (
     <Text
       maxFontSizeMultiplier={getMaxFontScale(variant)}
+      // These two keep a single word off the last line.
+      lineBreakStrategyIOS="standard"
+      textBreakStrategy={align === 'center' ? 'balanced' : 'highQuality'}
       style={[
         TEXT_STYLES[variant],
         { color: colors[color], textAlign: align },

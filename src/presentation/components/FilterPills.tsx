@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SPACING } from '../constants';
 import { Pill } from './Pill';
@@ -17,8 +18,21 @@ export function FilterPills<Value extends string>({
   value,
   onChange,
 }: FilterPillsProps<Value>) {
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  /** Scrolls to the end nearest to the pill, so that a partly hidden pill comes into view. */
+  function selectOption(selectedValue: Value, index: number) {
+    if (index < options.length / 2) {
+      scrollViewRef.current?.scrollTo({ x: 0 });
+    } else {
+      scrollViewRef.current?.scrollToEnd();
+    }
+    onChange(selectedValue);
+  }
+
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       role="radiogroup"
       aria-label={label}
@@ -26,13 +40,13 @@ export function FilterPills<Value extends string>({
       style={styles.scrollView}
       contentContainerStyle={styles.content}
     >
-      {options.map(option => (
+      {options.map((option, index) => (
         <Pill
           key={option.value}
           role="radio"
           label={option.label}
           isSelected={option.value === value}
-          onPress={() => onChange(option.value)}
+          onPress={() => selectOption(option.value, index)}
         />
       ))}
     </ScrollView>

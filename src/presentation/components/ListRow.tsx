@@ -4,6 +4,7 @@ import {
   useWindowDimensions,
   View,
   type AccessibilityProps,
+  type ScaledSize,
 } from 'react-native';
 import {
   SPACING,
@@ -24,6 +25,15 @@ import { Touchable } from './Touchable';
 const ROW_PADDING = 14;
 // Above this scale, a chip or button beside the text would leave it too narrow to read.
 const MAX_INLINE_FONT_SCALE = 1.3;
+// Below this width, a chip or value beside the subtitle would wrap most subtitles.
+const MIN_REGULAR_WIDTH = 375;
+
+function getAccessoryPlacement({ width, fontScale }: ScaledSize) {
+  if (fontScale > MAX_INLINE_FONT_SCALE) {
+    return 'belowText';
+  }
+  return width / fontScale < MIN_REGULAR_WIDTH ? 'besideTitle' : 'besideText';
+}
 
 interface ListRowProps extends AccessibilityProps {
   title: string;
@@ -71,8 +81,11 @@ export function ListRow({
   const styles = useThemedStyles(createStyles);
   const leadingContent =
     leading ?? (icon && <IconTile icon={icon} tone={iconTone} />);
-  const { fontScale } = useWindowDimensions();
-  const isStacked = fontScale > MAX_INLINE_FONT_SCALE;
+  const windowSize = useWindowDimensions();
+  const placement = getAccessoryPlacement(windowSize);
+  const isStacked = placement === 'belowText';
+  const subtitleLineHeight =
+    TEXT_STYLES.caption.lineHeight * windowSize.fontScale;
   const hasSeparator = position === 'middle' || position === 'last';
   const hasShadow = position === 'only' || position === 'last';
 
@@ -96,16 +109,16 @@ export function ListRow({
     <>
       {leadingContent}
       <View style={styles.text}>
-        <AppText variant="bodyStrong">{title}</AppText>
+        <View style={styles.titleLine}>
+          <AppText variant="bodyStrong" style={styles.text}>
+            {title}
+          </AppText>
+          {placement === 'besideTitle' && accessories}
+        </View>
         {subtitle ? (
           <View style={styles.subtitleLine}>
             {dotColor && (
-              <View
-                style={[
-                  styles.dot,
-                  { height: TEXT_STYLES.caption.lineHeight * fontScale },
-                ]}
-              >
+              <View style={[styles.dot, { height: subtitleLineHeight }]}>
                 <StatusDot color={dotColor} />
               </View>
             )}
@@ -122,7 +135,7 @@ export function ListRow({
           <View style={styles.stackedAccessories}>{accessories}</View>
         )}
       </View>
-      {!isStacked && accessories}
+      {placement === 'besideText' && accessories}
       {hasChevron && <Icon name="chevron-right" color="offline" />}
     </>
   );
@@ -197,6 +210,7 @@ const createStyles = (colors: ThemeColors) =>
       paddingVertical: 11,
     },
     text: { flex: 1 },
+    titleLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
     subtitleLine: { flexDirection: 'row', gap: 5 },
     dot: { justifyContent: 'center' },
     subtitle: { flexShrink: 1 },

@@ -73,6 +73,7 @@ export function PagedList<Item extends { id: string }>({
 
   const scrollProps = {
     keyboardShouldPersistTaps: 'handled',
+    keyboardDismissMode: 'interactive',
     refreshControl: (
       <RefreshControl
         // An offline refetch stays paused until reconnection, and must not hold the spinner.

@@ -15,6 +15,8 @@ interface PillProps extends Omit<TouchableProps, 'children'> {
   isSelected?: boolean;
   /** Unselected look: `surface` on a screen, `tonal` on a sheet or card. */
   variant?: 'surface' | 'tonal';
+  /** Takes a share of its row's spare width in place of most of its padding. */
+  isStretched?: boolean;
   role?: 'button' | 'radio' | 'checkbox';
 }
 
@@ -24,6 +26,7 @@ export function Pill({
   trailingIcon,
   isSelected = false,
   variant = 'surface',
+  isStretched = false,
   role = 'button',
   style,
   ...touchableProps
@@ -35,10 +38,16 @@ export function Pill({
     <Touchable
       role={role}
       aria-checked={role === 'button' ? undefined : isSelected}
-      style={[styles.touchTarget, style]}
+      style={[styles.touchTarget, isStretched && styles.stretchedTarget, style]}
       {...touchableProps}
     >
-      <View style={[styles.pill, { backgroundColor: colors[background] }]}>
+      <View
+        style={[
+          styles.pill,
+          isStretched && styles.stretchedPill,
+          { backgroundColor: colors[background] },
+        ]}
+      >
         {icon && <Icon name={icon} size={PILL_ICON_SIZE} color={foreground} />}
         <AppText
           variant="pill"
@@ -73,5 +82,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.full,
   },
+  stretchedTarget: { flexGrow: 1 },
+  stretchedPill: { paddingHorizontal: 6 },
   label: { flexShrink: 1 },
 });

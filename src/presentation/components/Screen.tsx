@@ -13,6 +13,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, SPACING } from '../constants';
 import { useTheme } from '../providers/ThemeProvider';
+import { useScrollOverflow } from './useScrollOverflow';
 
 interface ScreenProps extends PropsWithChildren {
   /** Fixed above the content. */
@@ -36,10 +37,12 @@ export function Screen({
   contentStyle,
   children,
 }: ScreenProps) {
-  const backgroundColor = useTheme().colors[background];
+  const { colors } = useTheme();
+  const backgroundColor = colors[background];
   const insets = useSafeAreaInsets();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const [footerHeight, setFooterHeight] = useState(0);
+  const { isOverflowing, scrollProps } = useScrollOverflow();
   const safeAreaPadding = {
     paddingTop: hasTopInset ? insets.top : 0,
     paddingBottom: isAboveTabBar ? 0 : insets.bottom,
@@ -53,6 +56,7 @@ export function Screen({
         {header}
         {isScrollable ? (
           <KeyboardAwareScrollView
+            {...scrollProps}
             bottomOffset={footerHeight + SPACING.xxxl}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.scrollContent, contentStyle]}
@@ -66,7 +70,12 @@ export function Screen({
           <KeyboardStickyView
             offset={{ opened: safeAreaPadding.paddingBottom }}
             onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
-            style={[styles.footer, { backgroundColor }]}
+            style={[
+              styles.footer,
+              { backgroundColor },
+              isScrollable &&
+                isOverflowing && { boxShadow: `0 -1px 0 ${colors.border}` },
+            ]}
           >
             {footer}
           </KeyboardStickyView>

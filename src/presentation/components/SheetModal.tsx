@@ -1,17 +1,20 @@
 import {
   BottomSheetBackdrop,
   BottomSheetModal,
-  BottomSheetScrollView,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
-  type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
-import { useCallback, useEffect, useRef, type PropsWithChildren } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useRef,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
-  CONTENT_INSET,
   MAX_CONTENT_WIDTH,
   RADIUS,
   SPACING,
@@ -20,18 +23,18 @@ import {
 import { useLastVisibleValue } from '../hooks/useLastVisibleValue';
 import { useThemedStyles } from '../hooks/useThemedStyles';
 import { ThemeProvider, useTheme } from '../providers/ThemeProvider';
-import { AppText } from './AppText';
 import { Confirmation } from './Confirmation';
-import { IconButton } from './IconButton';
+import { SheetContent } from './SheetContent';
 import { SheetHandle } from './SheetHandle';
 import { useCloseRequest } from './useCloseRequest';
-import { IsInsideSheetContext } from './useInputComponent';
 
 const ANIMATION_CONFIG = { duration: 250 };
 
 export interface SheetProps extends PropsWithChildren {
   isVisible: boolean;
   title: string;
+  /** Stays in view below content that scrolls. */
+  footer?: ReactNode;
   /** Asks before the backdrop, Close or Back discards the content, and disables drag to close. */
   hasUnsavedInput?: boolean;
   /** Pass false so that only the content's own buttons close the sheet. */
@@ -56,9 +59,8 @@ export function SheetModal({
     0,
     (useWindowDimensions().width - MAX_CONTENT_WIDTH) / 2,
   );
-  const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
   const modalRef = useRef<BottomSheetModal>(null);
-  const { title, children } = useLastVisibleValue(content, isVisible);
+  const visibleContent = useLastVisibleValue(content, isVisible);
   const { requestClose, isConfirming, cancelClose } = useCloseRequest({
     isVisible,
     isDismissible,
@@ -74,11 +76,6 @@ export function SheetModal({
       modalRef.current?.dismiss();
     }
   }, [isVisible]);
-
-  // A new title means new content, whose top the previous scroll offset would hide.
-  useEffect(() => {
-    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
-  }, [title]);
 
   function handleDismiss() {
     if (isVisible) {
@@ -128,42 +125,14 @@ export function SheetModal({
         style={{ marginHorizontal }}
         onDismiss={handleDismiss}
       >
-        <BottomSheetScrollView
-          ref={scrollViewRef}
-          keyboardShouldPersistTaps="handled"
-        >
-          <ThemeProvider preference={isDark ? 'dark' : 'light'}>
-            <View
-              role="dialog"
-              aria-label={title}
-              aria-modal={isVisible}
-              aria-hidden={!isVisible}
-              onAccessibilityEscape={requestClose}
-              style={[
-                styles.content,
-                !isVisible && styles.inert,
-                { paddingBottom: Math.max(insets.bottom, CONTENT_INSET) },
-              ]}
-            >
-              <View style={styles.header}>
-                <AppText role="heading" variant="title" style={styles.title}>
-                  {title}
-                </AppText>
-                {isDismissible && (
-                  <IconButton
-                    icon="close"
-                    label={t('common.close')}
-                    onPress={requestClose}
-                    style={styles.closeButton}
-                  />
-                )}
-              </View>
-              <IsInsideSheetContext value={true}>
-                {children}
-              </IsInsideSheetContext>
-            </View>
-          </ThemeProvider>
-        </BottomSheetScrollView>
+        <ThemeProvider preference={isDark ? 'dark' : 'light'}>
+          <SheetContent
+            {...visibleContent}
+            isVisible={isVisible}
+            hasCloseButton={isDismissible}
+            onCloseRequest={requestClose}
+          />
+        </ThemeProvider>
       </BottomSheetModal>
       <Confirmation
         isVisible={isConfirming}
@@ -194,14 +163,4 @@ const createStyles = (colors: ThemeColors) =>
       backgroundColor: colors.surface,
       pointerEvents: 'none',
     },
-    content: { gap: SPACING.lg, paddingHorizontal: CONTENT_INSET },
-    inert: { pointerEvents: 'none' },
-    header: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      minHeight: 44,
-      marginBottom: -SPACING.sm,
-    },
-    title: { flex: 1 },
-    closeButton: { marginRight: -10 },
   });

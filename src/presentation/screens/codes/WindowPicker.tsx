@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   findWindowPreset,
   getPresetWindow,
@@ -19,6 +19,7 @@ import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { useTheme } from '../../providers/ThemeProvider';
 import { PillGroup } from './PillGroup';
 
+const MIN_BOUND_WIDTH = 130;
 const BOUNDS = ['start', 'end'] as const;
 type Bound = (typeof BOUNDS)[number];
 
@@ -40,6 +41,7 @@ export function WindowPicker({
   const styles = useThemedStyles(createStyles);
   const { formatDay, formatShortTime } = useDateFormatter();
   const { DateTimePicker } = usePlatform();
+  const flexBasis = MIN_BOUND_WIDTH * useWindowDimensions().fontScale;
   // Holds the time at opening, or each new minute would reset the wheels of the open picker.
   const [edit, setEdit] = useState<{
     bound: Bound;
@@ -74,6 +76,7 @@ export function WindowPicker({
             key={preset}
             role="radio"
             variant="tonal"
+            isStretched
             label={t(`codes.presets.${preset}`)}
             isSelected={preset === selectedPreset}
             onPress={() => onChange(getPresetWindow(preset, now))}
@@ -87,15 +90,14 @@ export function WindowPicker({
             onPress={() => setEdit({ bound, openedAt: now })}
             style={[
               styles.bound,
+              { flexBasis },
               bound === 'end' && error !== null && styles.invalidBound,
             ]}
           >
             <AppText variant="caption" color="textSecondary">
               {t(`codes.bounds.${bound}`)}
             </AppText>
-            <AppText variant="bodyStrong">
-              {describeBound(bounds[bound])}
-            </AppText>
+            <AppText variant="pill">{describeBound(bounds[bound])}</AppText>
           </Touchable>
         ))}
       </View>
@@ -125,8 +127,8 @@ const createStyles = (colors: ThemeColors) =>
     },
     bound: {
       flexGrow: 1,
-      minWidth: '45%',
-      paddingHorizontal: 14,
+      paddingLeft: 14,
+      paddingRight: SPACING.xs,
       paddingVertical: 10,
       borderWidth: 1,
       borderColor: colors.borderStrong,

@@ -85,7 +85,11 @@ export function FeaturedEntryPoint({
             {!resultIcon && connectivity !== 'unknown' && (
               <StatusDot color={isOnline ? 'onlineOnGradient' : 'offline'} />
             )}
-            <AppText variant="caption" color={color} style={styles.shrinkable}>
+            <AppText
+              variant={unlock.status === 'failed' ? 'bodyStrong' : 'caption'}
+              color={color}
+              style={styles.shrinkable}
+            >
               {statusText}
             </AppText>
           </View>

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Button } from '../../components';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useContainer } from '../../hooks/useContainer';
 import { useCountdown } from '../../hooks/useCountdown';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
@@ -23,6 +24,7 @@ export function PairingScreen() {
   // An offline tablet never hears from the server that its code has expired.
   const status =
     isWaiting && remainingSeconds === 0 ? 'expired' : pairing.status;
+  useBackButton(kiosk.cancelSetup);
 
   function renderContent() {
     const newCodeButton = (

@@ -50,10 +50,11 @@ export function useSheetForm<Values extends FieldValues>({
 }: SheetFormOptions<Values>) {
   const getErrorMessage = useErrorMessage();
   const setIsDirty = useContext(SetIsDirtyContext);
-  const { control, formState, handleSubmit, setError } = useForm<Values>({
-    resolver: zodResolver(schema),
-    defaultValues,
-  });
+  const { control, formState, handleSubmit, setError, setFocus } =
+    useForm<Values>({
+      resolver: zodResolver(schema),
+      defaultValues,
+    });
   const { errors, isDirty, isSubmitting } = formState;
   useEffect(() => setIsDirty(isDirty), [isDirty, setIsDirty]);
 
@@ -75,5 +76,11 @@ export function useSheetForm<Values extends FieldValues>({
     }
   }
 
-  return { control, isSubmitting, saveError: errors.root?.message, submitForm };
+  return {
+    control,
+    isSubmitting,
+    saveError: errors.root?.message,
+    setFocus,
+    submitForm,
+  };
 }

@@ -16,6 +16,8 @@ interface FormTextFieldProps<Values extends FieldValues>
   invalidMessage?: string;
   /** The `maxLength` of the field's schema. */
   maxLength?: number | null;
+  /** Makes the return key read Next, and keeps the keyboard open when it is pressed. */
+  onNext?(): void;
 }
 
 export function FormTextField<Values extends FieldValues>({
@@ -23,6 +25,7 @@ export function FormTextField<Values extends FieldValues>({
   name,
   invalidMessage,
   maxLength,
+  onNext,
   ...fieldProps
 }: FormTextFieldProps<Values>) {
   const { field, fieldState } = useController({ control, name });
@@ -30,6 +33,7 @@ export function FormTextField<Values extends FieldValues>({
 
   return (
     <TextField
+      ref={field.ref}
       value={field.value}
       error={
         error &&
@@ -38,7 +42,10 @@ export function FormTextField<Values extends FieldValues>({
       maxLength={maxLength ?? undefined}
       autoComplete="off"
       autoCorrect={false}
+      enterKeyHint={onNext ? 'next' : 'done'}
+      submitBehavior={onNext ? 'submit' : 'blurAndSubmit'}
       onChangeText={field.onChange}
+      onSubmitEditing={onNext}
       {...fieldProps}
     />
   );

@@ -47,6 +47,7 @@ export function UnitForm({ unit, onClose }: UnitFormProps) {
         invalidMessage={t('manager.unitField.required')}
         maxLength={shape.label.maxLength}
         autoCapitalize="characters"
+        onNext={() => form.setFocus('directoryName')}
       />
       <FormTextField
         control={form.control}
@@ -56,7 +57,6 @@ export function UnitForm({ unit, onClose }: UnitFormProps) {
         invalidMessage={t('manager.directory.form.nameRequired')}
         maxLength={shape.directoryName.maxLength}
         autoCapitalize="words"
-        enterKeyHint="done"
         onSubmitEditing={form.submitForm}
       />
       <FieldHint text={t('manager.directory.form.nameHint')} />

@@ -45,6 +45,7 @@ export function InvitationForm({ onClose }: { onClose(): void }) {
         invalidMessage={t('manager.residents.invitation.emailInvalid')}
         inputMode="email"
         autoCapitalize="none"
+        onNext={() => form.setFocus('name')}
       />
       <FormTextField
         control={form.control}
@@ -52,6 +53,7 @@ export function InvitationForm({ onClose }: { onClose(): void }) {
         label={t('manager.residents.invitation.name')}
         maxLength={shape.name.unwrap().unwrap().maxLength}
         autoCapitalize="words"
+        onNext={() => form.setFocus('unitLabel')}
       />
       <UnitField control={form.control} name="unitLabel" />
       <FormSubmit form={form} label={t('manager.residents.invitation.send')} />

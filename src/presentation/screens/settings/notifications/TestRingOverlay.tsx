@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { Button, EmptyState, Screen } from '../../../components';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useBackButton } from '../../../hooks/useBackButton';
 import { ThemeProvider } from '../../../providers/ThemeProvider';
 import { useTestRing } from './useTestRing';
 
@@ -10,6 +11,7 @@ export function TestRingOverlay() {
   const { t } = useTranslation();
   const { finishTest } = useTestRing();
   useAnnouncement(t('notifications.test.title'));
+  useBackButton(finishTest);
 
   return (
     <ThemeProvider preference="dark">
