@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { createPortal } from 'react-dom';
 import type { DateTimePickerProps } from '../../../src/domain/platform/dateTimePicker';
 import { Calendar } from './Calendar';
+import { TimeField } from './TimeField';
 import './picker.css';
 
 const getDate = (value: string) => value.slice(0, 10);
@@ -38,11 +39,7 @@ function PickerSheet(props: DateTimePickerProps) {
           />
         )}
         {mode !== 'date' && (
-          <input
-            type="time"
-            value={time}
-            onChange={event => setTime(event.target.value)}
-          />
+          <TimeField locale={props.locale} value={time} onChange={setTime} />
         )}
         <button
           className="picker-action picker-confirm"

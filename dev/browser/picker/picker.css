@@ -18,7 +18,7 @@
     color-scheme: dark;
   }
 
-  input {
+  .time-field {
     align-self: center;
     margin-bottom: 16px;
     padding: 10px 20px;
@@ -29,7 +29,21 @@
     font: 500 20px Roboto;
   }
 
-  &[data-mode='time'] input {
+  select {
+    padding: 0 8px;
+    border: 0;
+    background: none;
+    color: inherit;
+    font: inherit;
+    appearance: none;
+    cursor: pointer;
+  }
+
+  option {
+    color: #000;
+  }
+
+  &[data-mode='time'] .time-field {
     margin: 32px 0;
     font-size: 30px;
   }

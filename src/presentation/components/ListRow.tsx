@@ -108,7 +108,9 @@ export function ListRow({
   const content = (
     <>
       {leadingContent}
-      <View style={styles.text}>
+      <View
+        style={[styles.text, placement === 'besideTitle' && styles.narrowText]}
+      >
         <View style={styles.titleLine}>
           <AppText variant="bodyStrong" style={styles.text}>
             {title}
@@ -146,6 +148,7 @@ export function ListRow({
         styles.row,
         hasCorners && ROW_CORNER_STYLES[position],
         hasShadow && styles.shadow,
+        placement === 'besideTitle' && styles.narrowRow,
         isStacked && styles.stackedRow,
       ]}
     >
@@ -186,6 +189,7 @@ const createStyles = (colors: ThemeColors) =>
       paddingHorizontal: ROW_PADDING,
       backgroundColor: colors.surface,
     },
+    narrowRow: { gap: SPACING.xs },
     stackedRow: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
     stackedAccessories: { alignItems: 'flex-start' },
     stackedControl: { alignItems: 'flex-end', paddingBottom: SPACING.sm },
@@ -210,6 +214,7 @@ const createStyles = (colors: ThemeColors) =>
       paddingVertical: 11,
     },
     text: { flex: 1 },
+    narrowText: { gap: 2 },
     titleLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
     subtitleLine: { flexDirection: 'row', gap: 5 },
     dot: { justifyContent: 'center' },

@@ -1,7 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  BackHandler,
   Keyboard,
   ScrollView,
   StatusBar,
@@ -12,6 +11,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import type { IncomingCallState } from '../../../infrastructure/calls/incomingCall';
 import { AppText, Button } from '../../components';
 import { FIXED_COLORS, MAX_CONTENT_WIDTH, SPACING } from '../../constants';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useContainer } from '../../hooks/useContainer';
 import { CallBackdrop } from './CallBackdrop';
 import { ConnectedControls, RingingControls } from './CallControls';
@@ -29,15 +29,12 @@ export function CallScreen({ call }: { call: IncomingCallState }) {
   // A frozen frame is hidden, because someone else may be at the door by now.
   const isLive = !isEnded && media.connectionStatus === 'connected';
 
+  // An open keyboard would cover Answer.
   useEffect(() => {
-    // An open keyboard would cover Answer, and Back would change the screen under the call.
     Keyboard.dismiss();
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => true,
-    );
-    return () => subscription.remove();
   }, []);
+  // Back would change the screen under the call.
+  useBackButton(() => {});
 
   return (
     <View

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useImperativeHandle, type Ref } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,10 +10,8 @@ import {
   type EntryPointSummary,
 } from '../../../domain/api';
 import { findWindowError, getPresetWindow } from '../../../domain/codeWindow';
-import { Button, FieldError, TextField, TilePicker } from '../../components';
+import { TextField, TilePicker } from '../../components';
 import { SPACING } from '../../constants';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
-import { useIsOffline } from '../../hooks/useIsOffline';
 import { CATEGORY_ICONS } from './codeAppearance';
 import { EntryPointPicker } from './EntryPointPicker';
 import { useBuildingTime } from './useBuildingTime';
@@ -28,10 +27,13 @@ const codeFormSchema = zAccessCodeCreate
 
 export type CodeFormValues = z.infer<typeof codeFormSchema>;
 
+export interface CodeFormHandle {
+  submitForm(): Promise<void>;
+}
+
 interface CodeFormProps {
+  ref: Ref<CodeFormHandle>;
   entryPoints: EntryPointSummary[];
-  isSubmitting: boolean;
-  submitError: Error | null;
   onLabelChange(label: string): void;
   onSubmit(values: CodeFormValues): void;
 }
@@ -43,15 +45,12 @@ function getDefaultEntryPointIds(entryPoints: EntryPointSummary[]): string[] {
 }
 
 export function CodeForm({
+  ref,
   entryPoints,
-  isSubmitting,
-  submitError,
   onLabelChange,
   onSubmit,
 }: CodeFormProps) {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
-  const isOffline = useIsOffline();
   const { now } = useBuildingTime();
   const { control, handleSubmit, formState } = useForm<CodeFormValues>({
     resolver: zodResolver(codeFormSchema),
@@ -77,6 +76,8 @@ export function CodeForm({
       onSubmit({ ...values, label: values.label.trim() || defaultLabel });
     }
   }
+
+  useImperativeHandle(ref, () => ({ submitForm: handleSubmit(submitValues) }));
 
   return (
     <View style={styles.form}>
@@ -117,19 +118,6 @@ export function CodeForm({
         error={windowError && t(`errors.${windowError}`)}
       />
       <UseCountStepper value={maxUses.value} onChange={maxUses.onChange} />
-      <FieldError
-        message={
-          isOffline
-            ? t('codes.form.offline')
-            : submitError && getErrorMessage(submitError)
-        }
-      />
-      <Button
-        label={t('codes.createCode')}
-        isDisabled={isOffline}
-        isLoading={isSubmitting}
-        onPress={handleSubmit(submitValues)}
-      />
     </View>
   );
 }

@@ -1,8 +1,9 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, QueryPlaceholder, Sheet } from '../../components';
 import { useEnabledEntryPoints } from '../../hooks/useEntryPoints';
-import { CodeForm } from './CodeForm';
+import { CodeForm, type CodeFormHandle } from './CodeForm';
+import { CodeFormFooter } from './CodeFormFooter';
 import { CreatedCode } from './CreatedCode';
 import { useCodeCreation } from './useCodeCreation';
 
@@ -16,7 +17,9 @@ export function CreateCodeSheet({ isVisible, onClose }: CreateCodeSheetProps) {
   const entryPointsQuery = useEnabledEntryPoints();
   const creation = useCodeCreation();
   const [hasTypedLabel, setHasTypedLabel] = useState(false);
+  const formRef = useRef<CodeFormHandle>(null);
   const entryPoints = entryPointsQuery.data;
+  const hasForm = !creation.data && Boolean(entryPoints?.length);
 
   function closeSheet() {
     onClose();
@@ -42,9 +45,8 @@ export function CreateCodeSheet({ isVisible, onClose }: CreateCodeSheetProps) {
     }
     return (
       <CodeForm
+        ref={formRef}
         entryPoints={entryPoints}
-        isSubmitting={creation.isPending}
-        submitError={creation.error}
         onLabelChange={label => setHasTypedLabel(label !== '')}
         onSubmit={creation.mutate}
       />
@@ -55,6 +57,15 @@ export function CreateCodeSheet({ isVisible, onClose }: CreateCodeSheetProps) {
     <Sheet
       isVisible={isVisible}
       title={t(creation.data ? 'codes.created.title' : 'codes.form.title')}
+      footer={
+        hasForm && (
+          <CodeFormFooter
+            isSubmitting={creation.isPending}
+            submitError={creation.error}
+            onSubmit={() => formRef.current?.submitForm()}
+          />
+        )
+      }
       hasUnsavedInput={hasTypedLabel}
       // A stray tap must not close the only view of the digits.
       isDismissible={!creation.isPending && !creation.data}

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { EntryPointSummary } from '../../../domain/api';
 import { Button, IconButton, ListRow, StatusChip } from '../../components';
-import { ENTRY_POINT_ICONS } from '../../constants';
+import { ENTRY_POINT_ICONS, SPACING } from '../../constants';
 import { useEntryPointStatus } from './useEntryPointStatus';
 
 interface EntryPointRowProps {
@@ -61,6 +62,7 @@ export function EntryPointRow({
           {...buttonProps}
           variant="tonal"
           size="compact"
+          style={styles.unlockButton}
           onPress={onUnlockPress}
           onLongPress={onUnlockPress}
         />
@@ -68,3 +70,7 @@ export function EntryPointRow({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  unlockButton: { paddingHorizontal: SPACING.md },
+});

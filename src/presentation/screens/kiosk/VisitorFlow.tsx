@@ -1,8 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { KioskConfiguration } from '../../../domain/api';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useContainer } from '../../hooks/useContainer';
 import { KioskCallScreen } from '../calls/KioskCallScreen';
 import { getRowTitle } from './DirectoryListItem';
@@ -57,16 +58,7 @@ export function VisitorFlow({
   }, [kiosk, configuration.language, isIdleUnattended]);
 
   // Unhandled, Android's Back button would close the app.
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        setRoute(IDLE_ROUTE);
-        return true;
-      },
-    );
-    return () => subscription.remove();
-  }, []);
+  useBackButton(() => setRoute(IDLE_ROUTE));
 
   function navigate(nextRoute: KioskRoute) {
     recordActivity();
