@@ -1,7 +1,11 @@
 """Removal of a membership, and of the access that it gave."""
 
+from uuid import UUID
+
+from sqlmodel import select
+
 from perron.access_codes.revocation import revoke_member_codes
-from perron.auth.members import emit_directory_update
+from perron.auth.members import emit_directory_update, reconnect_user_sockets
 from perron.auth.sessions import end_user_sessions
 from perron.calls.termination import end_user_calls
 from perron.context import Transaction
@@ -17,12 +21,26 @@ def mark_removed(transaction: Transaction, membership: Membership) -> None:
 
 
 async def remove_member(transaction: Transaction, membership: Membership) -> None:
-    """Also revoke the member's codes, and end their calls, sessions, sockets and pushes."""
+    """Also revoke the member's codes, and end their calls, sockets and pushes.
+
+    Sessions end with the user's last membership only. Otherwise any manager could sign out
+    another building's resident, by inviting and then removing them.
+    """
+    user_id = membership.user_id
     was_active = membership.status == MembershipStatus.ACTIVE
     mark_removed(transaction, membership)
-    if was_active:
-        await revoke_member_codes(transaction, membership.building_id, membership.user_id)
-        await end_user_calls(transaction, membership.user_id, membership.building_id)
-        await end_user_sessions(
-            transaction, membership.user_id, SessionEndReason.MEMBERSHIP_REMOVED
-        )
+    if not was_active:
+        return
+    await revoke_member_codes(transaction, membership.building_id, user_id)
+    await end_user_calls(transaction, user_id, membership.building_id)
+    if await _has_active_membership(transaction, user_id):
+        reconnect_user_sockets(transaction, user_id)
+    else:
+        await end_user_sessions(transaction, user_id, SessionEndReason.MEMBERSHIP_REMOVED)
+
+
+async def _has_active_membership(transaction: Transaction, user_id: UUID) -> bool:
+    statement = select(Membership.id).where(
+        Membership.user_id == user_id, Membership.status == MembershipStatus.ACTIVE
+    )
+    return (await transaction.session.exec(statement)).first() is not None

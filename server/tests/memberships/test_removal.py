@@ -1,5 +1,7 @@
 from unittest.mock import AsyncMock
 
+import pytest
+
 from perron.models.access_code import AccessCode
 from perron.models.device_token import DeviceToken
 from tests.support.access_codes import CodesApi
@@ -84,3 +86,31 @@ async def test_removal_leaves_the_other_resident_of_the_unit(
     await console.remove_resident(resident.membership.id)
 
     assert (await client.get("/me", headers=other_resident.headers)).json()["buildings"]
+
+
+@pytest.fixture
+async def second_building(factory, resident):
+    """Another building in which `resident` also lives."""
+    building = await factory.create_building()
+    unit = await factory.create_unit(building)
+    await factory.create_membership(resident.user, building, unit_id=unit.id)
+    return building
+
+
+async def test_removal_keeps_the_session_for_another_building(
+    client, console, resident, second_building
+):
+    await console.remove_resident(resident.membership.id)
+
+    profile = (await client.get("/me", headers=resident.headers)).json()
+    assert [access["id"] for access in profile["buildings"]] == [str(second_building.id)]
+
+
+async def test_removal_closes_the_sockets_of_a_session_that_is_kept(
+    console, connect_socket, resident, second_building
+):
+    socket = await connect_socket(resident)
+
+    await console.remove_resident(resident.membership.id)
+
+    await socket.wait_for_disconnect()
