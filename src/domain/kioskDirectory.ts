@@ -1,4 +1,5 @@
 import type { DirectoryEntry } from './api';
+import { normalizeWords } from './words';
 
 /** A row shows a name or a unit label, never both, so a visitor cannot learn where someone lives. */
 export interface DirectoryRow {
@@ -20,34 +21,7 @@ export interface DirectoryIndex {
   browsingRows: DirectoryRow[];
 }
 
-const COMBINING_MARKS = /[\u0300-\u036f]/g;
-const APOSTROPHES = /['‘’ʼ`´]/g;
-const WORD_SEPARATORS = /[\s\-\u2010-\u2015.,;:&/()#"]+/;
 const UNIT_PREFIX = /^(unite?|apt|app|appartement|apartment|suite|logement)$/;
-/** Letters that Unicode does not decompose into a base letter and an accent. */
-const LETTER_REPLACEMENTS: Record<string, string> = {
-  æ: 'ae',
-  œ: 'oe',
-  ß: 'ss',
-  ø: 'o',
-  đ: 'd',
-  ł: 'l',
-  ı: 'i',
-};
-
-function splitWords(text: string): string[] {
-  return text.replace(APOSTROPHES, '').split(WORD_SEPARATORS).filter(Boolean);
-}
-
-export function normalizeWords(text: string): string[] {
-  return splitWords(
-    text
-      .toLowerCase()
-      .normalize('NFD')
-      .replace(COMBINING_MARKS, '')
-      .replace(/[^a-z]/g, letter => LETTER_REPLACEMENTS[letter] ?? letter),
-  );
-}
 
 function removeLeadingZeros(text: string): string {
   return text.replace(/^0+(?=.)/, '');
@@ -144,10 +118,4 @@ export function searchDirectory(
     return unitMatches;
   }
   return [...searchNames(index.nameRows, terms), ...unitMatches];
-}
-
-/** Returns the first letters of the first and last words: "ÉC" for "É. Côté". */
-export function getInitials(name: string): string {
-  const [first = '', ...others] = splitWords(name).map(([letter]) => letter);
-  return (first + (others.at(-1) ?? '')).toUpperCase();
 }

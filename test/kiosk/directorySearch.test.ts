@@ -1,8 +1,8 @@
 import {
   buildDirectoryIndex,
-  getInitials,
   searchDirectory,
 } from '../../src/domain/kioskDirectory';
+import { getInitials } from '../../src/domain/words';
 import { buildDirectoryEntry } from '../factories/kiosk';
 
 const INDEX = buildDirectoryIndex([

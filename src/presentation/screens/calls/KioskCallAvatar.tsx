@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { getInitials } from '../../../domain/kioskDirectory';
+import { getInitials } from '../../../domain/words';
 import { AppText, GradientSurface, Icon } from '../../components';
 import { RADIUS, SPACING } from '../../constants';
 import { useKioskLayout } from '../kiosk/useKioskLayout';

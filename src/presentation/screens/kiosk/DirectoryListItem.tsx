@@ -1,7 +1,8 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { getInitials, type DirectoryRow } from '../../../domain/kioskDirectory';
+import type { DirectoryRow } from '../../../domain/kioskDirectory';
+import { getInitials } from '../../../domain/words';
 import { AppText, Icon, Touchable } from '../../components';
 import {
   ICON_SIZE,

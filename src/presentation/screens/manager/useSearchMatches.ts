@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { normalizeWords } from '../../../domain/kioskDirectory';
+import { normalizeWords } from '../../../domain/words';
 
 /** Returns the items whose text contains every word of `searchText`. `getText` must be stable. */
 export function useSearchMatches<Item>(

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState, OfflineBanner, PagedList } from '../../../components';
 import { ManagerTab } from '../ManagerTab';
 import { ServerButton } from '../ServerButton';
+import { TabAction } from '../TabAction';
 import { KioskRow } from './KioskRow';
 import { useKioskConsole } from './useKioskConsole';
 
@@ -17,10 +18,9 @@ export function KiosksScreen() {
     <ManagerTab
       title={t('kioskManager.title')}
       action={
-        <ServerButton
+        <TabAction
           label={t('kioskManager.pair')}
           icon="add"
-          size="compact"
           onPress={openPairing}
         />
       }

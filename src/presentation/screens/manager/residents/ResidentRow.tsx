@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ResidentStatus, ResidentSummary } from '../../../../domain/api';
-import { getInitials } from '../../../../domain/kioskDirectory';
+import { getInitials } from '../../../../domain/words';
 import {
   AppText,
   ICON_TILE_SIZE,
