@@ -5,7 +5,8 @@ import io
 import re
 from collections.abc import AsyncIterator, Iterable, Sequence
 
-from sqlalchemy import ColumnElement, tuple_
+from sqlalchemy import ColumnElement, RowMapping, tuple_
+from sqlalchemy import select as select_columns
 from sqlmodel import col, select
 
 from perron.access_log.errors import ExportTooLargeError
@@ -25,6 +26,17 @@ BATCH_SIZE = 500
 BYTE_ORDER_MARK = "\ufeff"
 """Without it, Excel reads UTF-8 as Windows-1252."""
 DELIMITERS = {Language.ENGLISH: ",", Language.FRENCH: ";"}
+SELECT_EXPORTED_COLUMNS = select_columns(
+    col(UnlockEvent.id),
+    col(UnlockEvent.at),
+    col(UnlockEvent.entry_point_name),
+    col(UnlockEvent.actor_name),
+    col(UnlockEvent.unit_label),
+    col(UnlockEvent.method),
+    col(UnlockEvent.code_category),
+    col(UnlockEvent.result),
+    col(UnlockEvent.reason),
+)
 
 # A spreadsheet that expects the other delimiter starts a new cell after it, quoted or not.
 FORMULA_START_PATTERN = re.compile(r'(?:^|[,;\t\r\n])[\s"]*(?=[=+\-@\uff1d\uff0b\uff0d\uff20])')
@@ -63,40 +75,40 @@ async def _iterate_chunks(
 
 async def _iterate_batches(
     context: AppContext, condition: ColumnElement[bool]
-) -> AsyncIterator[Sequence[UnlockEvent]]:
+) -> AsyncIterator[Sequence[RowMapping]]:
     """Query each batch separately, so that a slow download holds no pooled connection."""
     time_column, id_column = col(UnlockEvent.at), col(UnlockEvent.id)
     select_newest = (
-        select(UnlockEvent)
-        .where(condition)
+        SELECT_EXPORTED_COLUMNS.where(condition)
         .order_by(time_column.desc(), id_column.desc())
         .limit(BATCH_SIZE)
     )
     statement = select_newest
     while True:
         async with context.open_read_session() as session:
-            events = (await session.exec(statement)).all()
+            connection = await session.connection()
+            events = (await connection.execute(statement)).mappings().all()
         if not events:
             return
         yield events
         statement = select_newest.where(
-            tuple_(time_column, id_column) < (events[-1].at, events[-1].id)
+            tuple_(time_column, id_column) < (events[-1]["at"], events[-1]["id"])
         )
 
 
-def _build_record(event: UnlockEvent, building: Building, language: Language) -> list[str]:
-    local_time = to_local_time(event.at, building.timezone)
+def _build_record(event: RowMapping, building: Building, language: Language) -> list[str]:
+    local_time = to_local_time(event["at"], building.timezone)
     return [
         local_time.date().isoformat(),
         local_time.time().isoformat("seconds"),
         local_time.tzname() or "",
-        escape_formulas(event.entry_point_name),
-        escape_formulas(event.actor_name),
-        escape_formulas(event.unit_label),
-        get_value_name(event.method, language),
-        get_value_name(event.code_category, language),
-        get_value_name(event.result, language),
-        get_value_name(event.reason, language),
+        escape_formulas(event["entry_point_name"]),
+        escape_formulas(event["actor_name"]),
+        escape_formulas(event["unit_label"]),
+        get_value_name(event["method"], language),
+        get_value_name(event["code_category"], language),
+        get_value_name(event["result"], language),
+        get_value_name(event["reason"], language),
     ]
 
 

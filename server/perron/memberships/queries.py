@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, case
+from sqlalchemy import ColumnElement, Select, and_, case, func
 from sqlalchemy import select as select_columns
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -31,6 +31,11 @@ async def find_membership(
         .where(build_member_condition(building_id, role), User.email == email)
     )
     return (await session.exec(statement)).first()
+
+
+async def count_residents(session: AsyncSession, building_id: UUID) -> int:
+    is_resident = build_member_condition(building_id, MembershipRole.RESIDENT)
+    return (await session.exec(select(func.count()).where(is_resident))).one()
 
 
 async def load_residents(

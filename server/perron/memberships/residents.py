@@ -2,7 +2,6 @@
 
 from uuid import UUID
 
-from sqlalchemy import func
 from sqlmodel import col, select
 
 from perron.auth.members import emit_directory_update
@@ -12,7 +11,12 @@ from perron.context import AppContext, Transaction
 from perron.core.errors import NotFoundError
 from perron.memberships.errors import AlreadyMemberError
 from perron.memberships.invitations import Invitee, invite_members, require_resident_capacity
-from perron.memberships.queries import build_member_condition, find_membership, load_residents
+from perron.memberships.queries import (
+    build_member_condition,
+    count_residents,
+    find_membership,
+    load_residents,
+)
 from perron.memberships.removal import remove_member
 from perron.memberships.schemas import ResidentInvitation, ResidentSummary, SendInvitationsJob
 from perron.memberships.unit_listing import name_vacant_unit, unlist_resident
@@ -47,8 +51,7 @@ async def invite_resident(
         building = await lock_building(transaction, building_id)
         if await find_membership(session, building_id, role, invitation.email):
             raise AlreadyMemberError("email already belongs to a resident of this building")
-        count_residents = select(func.count()).where(build_member_condition(building_id, role))
-        require_resident_capacity((await session.exec(count_residents)).one() + 1)
+        require_resident_capacity(await count_residents(session, building_id) + 1)
         unit_id = await get_or_create_unit_id(transaction, building_id, invitation.unit_label)
         await name_vacant_unit(session, unit_id, invitation.name)
         await invite_members(

@@ -18,7 +18,7 @@ from perron.units.rules import get_label_key
 
 @dataclass(frozen=True)
 class Directory:
-    """A building's units and residents before the import."""
+    """A building's units, and the residents that the file names, before the import."""
 
     unit_ids_by_label_key: dict[str, UUID]
     unit_ids_by_email: dict[str, UUID]

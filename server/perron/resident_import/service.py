@@ -10,6 +10,7 @@ from perron.auth.members import emit_directory_update
 from perron.buildings.locking import lock_building
 from perron.context import AppContext, Transaction
 from perron.memberships.invitations import Invitee, invite_members, require_resident_capacity
+from perron.memberships.queries import count_residents
 from perron.models.building import Building
 from perron.models.membership import Membership, MembershipRole
 from perron.models.unit import Unit
@@ -46,18 +47,25 @@ async def apply_import(context: AppContext, building_id: UUID, content: bytes) -
 async def _plan_import(
     session: AsyncSession, building_id: UUID, rows: list[ResidentRow], problems: list[ImportProblem]
 ) -> ImportPlan:
-    directory = await _load_directory(session, building_id)
+    directory = await _load_directory(
+        session, building_id, {row.email for row in rows if row.email}
+    )
     plan = build_plan(rows, problems, directory)
     require_unit_capacity(len(directory.unit_ids_by_label_key) + len(plan.new_units))
-    require_resident_capacity(len(directory.unit_ids_by_email) + len(plan.list_invited_rows()))
+    resident_count = await count_residents(session, building_id)
+    require_resident_capacity(resident_count + len(plan.list_invited_rows()))
     return plan
 
 
-async def _load_directory(session: AsyncSession, building_id: UUID) -> Directory:
+async def _load_directory(session: AsyncSession, building_id: UUID, emails: set[str]) -> Directory:
     statement = (
         select(User.email, Membership.unit_id)
         .join(Membership, col(Membership.user_id) == User.id)
-        .where(Membership.building_id == building_id, Membership.role == MembershipRole.RESIDENT)
+        .where(
+            Membership.building_id == building_id,
+            Membership.role == MembershipRole.RESIDENT,
+            col(User.email).in_(emails),
+        )
     )
     residents = (await session.exec(statement)).all()
     # Only a removed resident has no unit.
