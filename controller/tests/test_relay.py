@@ -1,5 +1,8 @@
+from threading import Event
+
 import pytest
-from gpiozero.pins.mock import MockFactory, MockPin
+from gpiozero import DigitalInputDevice
+from gpiozero.pins.mock import MockConnectedPin, MockFactory, MockPin
 
 from perron_controller.clock import HostClock
 from perron_controller.config import RelayConfig
@@ -63,3 +66,16 @@ def test_second_command_gets_its_full_duration(harness):
     harness.advance_time(4000)
 
     assert harness.is_relay_on
+
+
+def test_pulse_ends_without_the_poll_loop():
+    pin_factory = MockFactory()
+    probe = DigitalInputDevice(18, pin_factory=pin_factory)
+    pin_factory.pin(17, pin_class=MockConnectedPin, input_pin=probe.pin)
+    pulse_ended = Event()
+    probe.when_deactivated = pulse_ended.set
+    relay = Relay(RelayConfig(pin=17, active_level="high"), pin_factory, HostClock("boot-id"))
+
+    relay.start_pulse(duration_ms=10)
+
+    assert pulse_ended.wait(timeout=20)
