@@ -14,6 +14,7 @@ from perron.core.http_errors import add_error_handlers
 from perron.core.request_log import RequestLogMiddleware
 from perron.features import HTTP_ROUTERS, SOCKET_ROUTERS
 from perron.gateways import Gateways
+from perron.presence.sweep import run_presence_sweep
 from perron.realtime.server import SocketServer
 from perron.runtime import Runtime
 from perron.settings import Settings
@@ -27,7 +28,7 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
 
     @asynccontextmanager
     async def manage_lifespan(_app: FastAPI) -> AsyncIterator[None]:
-        async with socket_server.listen_to_redis():
+        async with socket_server.listen_to_redis(), run_presence_sweep(runtime.context):
             yield
         await runtime.close_connections()
 

@@ -95,6 +95,7 @@ class Settings(BaseSettings):
     socket_ping_timeout_seconds: PositiveFloat = 10
     heartbeat_interval_seconds: PositiveFloat = 5
     presence_timeout_seconds: PositiveFloat = 14
+    presence_sweep_interval_seconds: PositiveFloat = 3
     offline_notice_seconds: PositiveFloat = 300
 
     # Calls

@@ -46,6 +46,8 @@ def settings(request, database_url, tmp_path):
     values = {
         "database_url": database_url,
         "database_pool_size": 5,
+        # A background sweep would mark a test's devices offline after `clock.advance`.
+        "presence_sweep_interval_seconds": 3600,
         "redis_key_prefix": f"perron-test-{uuid4().hex}",
         "snapshot_storage_url": (tmp_path / "snapshots").as_uri(),
     }

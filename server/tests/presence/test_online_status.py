@@ -1,11 +1,16 @@
+from unittest.mock import AsyncMock
+
 import pytest
+import sqlalchemy.exc
 
 from perron.models.kiosk import KioskStatus
+from perron.presence import sweep
 from perron.presence.socket_handlers import handle_controller_disconnect
-from perron.presence.tasks import SWEEP_INTERVAL_SECONDS, mark_silent_devices_offline
+from perron.presence.sweep import mark_silent_devices_offline
 from perron.realtime.socket_router import PeerKind, SocketPeer
 from perron.settings import Settings
 from tests.support.controllers import connect_fake_controller, start_fake_controller
+from tests.support.waiting import wait_until
 
 
 @pytest.fixture
@@ -15,11 +20,12 @@ def connect_controller(factory, connect_socket, entry_point):
 
 def test_default_settings_detect_silence_within_20_seconds():
     timeout_seconds = Settings.model_fields["presence_timeout_seconds"].default
+    interval_seconds = Settings.model_fields["presence_sweep_interval_seconds"].default
 
-    assert timeout_seconds + SWEEP_INTERVAL_SECONDS < 20
+    assert timeout_seconds + interval_seconds < 20
 
 
-async def test_members_hear_that_a_controller_is_online(
+async def test_members_are_notified_that_a_controller_is_online(
     connect_controller, connect_socket, resident
 ):
     phone = await connect_socket(resident)
@@ -29,7 +35,7 @@ async def test_members_hear_that_a_controller_is_online(
     assert (await phone.wait_for_event("entry:update"))["status"]["online"] is True
 
 
-async def test_members_hear_that_a_controller_disconnected(
+async def test_members_are_notified_that_a_controller_disconnected(
     connect_controller, connect_socket, resident
 ):
     controller = await connect_controller()
@@ -41,7 +47,7 @@ async def test_members_hear_that_a_controller_disconnected(
     assert (status["online"], status["doorPosition"]) == (False, "unknown")
 
 
-async def test_only_managers_hear_of_each_door_movement(
+async def test_only_managers_are_notified_of_each_door_movement(
     connect_controller, connect_socket, resident, manager
 ):
     controller = await connect_controller()
@@ -78,6 +84,27 @@ async def test_sweep_marks_only_a_silent_controller_offline(
     await mark_silent_devices_offline(context)
 
     assert (await factory.reload_row(entry_point)).online is expected
+
+
+@pytest.mark.settings(presence_sweep_interval_seconds=0.05)
+async def test_members_are_notified_of_a_silent_controller_while_no_worker_runs(
+    connect_controller, connect_socket, resident, clock
+):
+    await connect_controller()
+    phone = await connect_socket(resident)
+
+    clock.advance(seconds=15)
+
+    assert (await phone.wait_for_event("entry:update"))["status"]["online"] is False
+
+
+@pytest.mark.settings(presence_sweep_interval_seconds=0.05)
+async def test_sweep_continues_after_a_database_error(server, monkeypatch):
+    failing_sweep = AsyncMock(side_effect=sqlalchemy.exc.TimeoutError)
+
+    monkeypatch.setattr(sweep, "mark_silent_devices_offline", failing_sweep)
+
+    await wait_until(lambda: failing_sweep.await_count >= 2)
 
 
 async def test_sweep_marks_a_silent_kiosk_offline(
