@@ -101,11 +101,6 @@ async def end_kiosk_calls(
         await finish_call(transaction, call, reason)
 
 
-async def end_unit_calls(transaction: Transaction, unit_id: UUID) -> None:
-    for call in await _lock_open_calls(transaction, col(Call.unit_id) == unit_id):
-        await finish_call(transaction, call, CallEndReason.ACCESS_REVOKED)
-
-
 async def end_user_calls(transaction: Transaction, user_id: UUID, building_id: UUID) -> None:
     """End the building's calls that the user answered, and those that ring nobody else."""
     for call in await _lock_open_calls(transaction, col(Call.building_id) == building_id):

@@ -1,5 +1,5 @@
 from perron.models.call import CallState
-from tests.support.calls import load_call_row
+from tests.support.calls import load_call_row, start_call
 
 
 async def list_statuses(client, login):
@@ -22,6 +22,19 @@ async def test_an_answered_call_says_where_it_was_answered(
 ):
     assert await list_statuses(client, resident) == ["answered_here"]
     assert await list_statuses(client, roommate) == ["answered_elsewhere"]
+
+
+async def test_a_call_from_a_second_kiosk_rings_beside_a_connected_one(
+    client, clock, factory, building, connect_socket, connected_call, resident
+):
+    garage_kiosk = await factory.create_kiosk(
+        await factory.create_entry_point(building, name="Garage")
+    )
+    clock.advance(seconds=1)
+
+    await start_call(await connect_socket(garage_kiosk), resident.unit)
+
+    assert await list_statuses(client, resident) == ["answered_here", "ringing"]
 
 
 async def test_a_declined_call_does_not_ring_again(client, ringing_call, resident_socket, resident):

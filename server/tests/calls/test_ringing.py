@@ -32,6 +32,22 @@ async def test_a_call_does_not_ring_another_unit(
     assert neighbour_socket.get_payloads("call:ring") == []
 
 
+async def test_a_resident_of_two_buildings_is_rung_by_both(
+    factory, connect_socket, kiosk_socket, resident, resident_socket
+):
+    second_building = await factory.create_building(name="The Birch")
+    second_unit = await factory.create_unit(second_building)
+    await factory.create_membership(resident.user, second_building, unit_id=second_unit.id)
+    second_kiosk = await factory.create_kiosk(await factory.create_entry_point(second_building))
+
+    await start_call(kiosk_socket, resident.unit)
+    await start_call(await connect_socket(second_kiosk), second_unit)
+
+    await resident_socket.flush_events()
+    rings = resident_socket.get_payloads("call:ring")
+    assert [ring["call"]["buildingName"] for ring in rings] == ["The Alder", "The Birch"]
+
+
 async def test_the_ring_carries_the_identity_key_stored_at_pairing(
     ringing_call, resident_socket, kiosk
 ):
