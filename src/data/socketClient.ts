@@ -166,9 +166,42 @@ export function createSocketClient(
     clock.setTimeMs(serverTimeMs);
   }
 
+  /** Skips the backoff delay, or checks that an open socket still reaches the server. */
+  async function checkConnection({ shouldResync }: { shouldResync: boolean }) {
+    if (status === 'offline') {
+      retryCount = 0;
+      openSocket();
+    } else if (activeSocket && status === 'connected') {
+      const isVerified = await verifySocket(activeSocket, CHECK_TIMEOUT_MS);
+      if (isVerified && shouldResync) {
+        resyncs.emit();
+      }
+    }
+  }
+
+  /** Skips the backoff delay. Resolves once connected, or after `REQUEST_TIMEOUT_MS`. */
+  async function waitForConnection() {
+    if (status === 'connected' || status === 'idle') {
+      return;
+    }
+    void checkConnection({ shouldResync: false });
+    await new Promise<void>(resolve => {
+      const cancelTimeout = timer.startTimeout(stopWaiting, REQUEST_TIMEOUT_MS);
+      const unsubscribe = resyncs.subscribe(stopWaiting);
+
+      function stopWaiting() {
+        cancelTimeout();
+        unsubscribe();
+        resolve();
+      }
+    });
+  }
+
   return {
     request,
     syncClock,
+    checkConnection,
+    waitForConnection,
     getServerTimeMs: clock.getTimeMs,
     getStatus: () => status,
     onStatusChange: statusChanges.subscribe,
@@ -192,18 +225,6 @@ export function createSocketClient(
     disconnect() {
       closeSocket();
       setStatus('idle');
-    },
-    /** Skips the backoff delay, or checks that an open socket still reaches the server. */
-    async checkConnection({ shouldResync }: { shouldResync: boolean }) {
-      if (status === 'offline') {
-        retryCount = 0;
-        openSocket();
-      } else if (activeSocket && status === 'connected') {
-        const isVerified = await verifySocket(activeSocket, CHECK_TIMEOUT_MS);
-        if (isVerified && shouldResync) {
-          resyncs.emit();
-        }
-      }
     },
     /** Replaces the socket without waiting for its ping timeout. */
     reportNetworkLoss() {

@@ -47,6 +47,16 @@ test('Answer pins a changed key', async () => {
   expect(await isKeyTrusted(phone, phone.call.kioskKey.identityKey)).toBe(true);
 });
 
+test('an Answer on the system screen leaves a changed key unpinned', async () => {
+  const phone = await renderRingingPhone(WITH_PREVIOUS_KEY);
+  phone.platform.appLifecycle.setForeground(false);
+
+  phone.platform.callAlert.emitAction({ type: 'answer', callId: phone.callId });
+
+  await screen.findByRole('button', { name: 'Unlock' });
+  expect(await isKeyTrusted(phone, 'previous-key')).toBe(true);
+});
+
 test('sign-out removes the pinned keys', async () => {
   const phone = await renderRingingPhone();
 

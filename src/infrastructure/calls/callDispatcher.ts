@@ -1,4 +1,4 @@
-import type { ResidentCall } from '../../domain/api';
+import type { CallEndReason, ResidentCall } from '../../domain/api';
 import type {
   CallAlertAction,
   IncomingCallAlert,
@@ -24,7 +24,7 @@ interface CallDispatcherOptions {
 export class CallDispatcher {
   activeCall: IncomingCall | null = null;
   private hasWaitingCall = false;
-  private readonly presentedCallIds = new Set<string>();
+  private readonly handledCallIds = new Set<string>();
 
   constructor(private readonly options: CallDispatcherOptions) {}
 
@@ -34,7 +34,7 @@ export class CallDispatcher {
 
   presentCall(call: ResidentCall) {
     if (
-      this.presentedCallIds.has(call.callId) ||
+      this.handledCallIds.has(call.callId) ||
       !this.options.isRingingEnabled()
     ) {
       return;
@@ -44,6 +44,17 @@ export class CallDispatcher {
     } else {
       this.startRinging(call);
     }
+  }
+
+  handleTakenEvent(callId: string) {
+    // A response in flight can still list the call as ringing.
+    this.handledCallIds.add(callId);
+    this.findCall(callId)?.handleTakenEvent();
+  }
+
+  handleEndedEvent(callId: string, reason: CallEndReason) {
+    this.handledCallIds.add(callId);
+    this.findCall(callId)?.finishCall(reason);
   }
 
   /** Follows the server's list of current calls. A failed request changes nothing. */
@@ -106,7 +117,7 @@ export class CallDispatcher {
     const stopPolling = startStatusPolling(platform.backgroundTimer, () =>
       this.syncCalls(),
     );
-    this.presentedCallIds.add(call.callId);
+    this.handledCallIds.add(call.callId);
     this.activeCall = new IncomingCall({
       platform,
       service,

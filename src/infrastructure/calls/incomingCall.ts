@@ -133,12 +133,12 @@ export class IncomingCall {
       this.endCall('hung_up');
       return;
     }
-    const { keyPins, call } = this.options;
+    const { platform, keyPins, call } = this.options;
     this.media.startConversation();
     this.setDeadline(remainingMs, 'time_limit');
     this.updateState({ phase: 'connected', connectedAtMs: Date.now() });
-    // A missed call must not use up the warning, so a changed key is pinned only on Answer.
-    if (this.state.hasKioskKeyChanged) {
+    // Pinning clears the warning, which is unseen in a missed call or one answered on the system's screen.
+    if (this.state.hasKioskKeyChanged && platform.appLifecycle.isForeground()) {
       void keyPins.pinKey(call.entryPointId, call.kioskKey.identityKey);
     }
   }

@@ -6,22 +6,26 @@ import type {
   CallSignalRequest,
   CallStartRequest,
 } from '../../domain/api';
+import { hasErrorCode } from '../../domain/apiError';
 import type { UnlockRequest } from '../../domain/unlock';
 
 export type CallsService = ReturnType<typeof createCallsService>;
 
 export function createCallsService(client: HttpClient, socket: SocketClient) {
-  /** On a cold start, a notification's Answer or Decline arrives while the socket is still connecting. */
-  async function sendWhenReady<Reply>(sendRequest: () => Promise<Reply>) {
-    if (socket.getStatus() === 'connecting') {
-      await new Promise<void>(resolve => {
-        const unsubscribe = socket.onStatusChange(() => {
-          unsubscribe();
-          resolve();
-        });
-      });
+  /**
+   * A phone that a call has just woken has no socket yet, or one that died during sleep.
+   * `sendRequest` must be idempotent, so an unlock never passes through here.
+   */
+  async function sendWithRetry<Reply>(sendRequest: () => Promise<Reply>) {
+    try {
+      return await sendRequest();
+    } catch (error) {
+      if (!hasErrorCode(error, 'network')) {
+        throw error;
+      }
+      await socket.waitForConnection();
+      return sendRequest();
     }
-    return sendRequest();
   }
 
   return {
@@ -36,18 +40,20 @@ export function createCallsService(client: HttpClient, socket: SocketClient) {
       socket.request('call:unlock', { ...request, callId }),
 
     answerCall: (callId: string) =>
-      sendWhenReady(() => socket.request('call:answer', { callId })),
+      sendWithRetry(() => socket.request('call:answer', { callId })),
 
     /** Never rejects: if the request is lost, the call ends at its deadline. */
     async declineCall(callId: string) {
-      await sendWhenReady(() =>
+      await sendWithRetry(() =>
         socket.request('call:decline', { callId }),
       ).catch(() => {});
     },
 
     /** Never rejects: if the request is lost, the peer's loss timeout ends the call. */
     async endCall(request: CallEndRequest) {
-      await socket.request('call:end', request).catch(() => {});
+      await sendWithRetry(() => socket.request('call:end', request)).catch(
+        () => {},
+      );
     },
   };
 }

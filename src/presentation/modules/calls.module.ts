@@ -51,11 +51,9 @@ export function createCallsModule(
   }
 
   socket.on('call:ring', ({ call }) => dispatcher.presentCall(call));
-  socket.on('call:taken', ({ callId }) =>
-    dispatcher.findCall(callId)?.handleTakenEvent(),
-  );
+  socket.on('call:taken', ({ callId }) => dispatcher.handleTakenEvent(callId));
   socket.on('call:ended', ({ callId, reason }) =>
-    dispatcher.findCall(callId)?.finishCall(reason),
+    dispatcher.handleEndedEvent(callId, reason),
   );
   socket.on('call:signal', ({ callId, signal }) =>
     dispatcher.findCall(callId)?.media.receiveSignal(signal),
@@ -68,6 +66,8 @@ export function createCallsModule(
   platform.callAlert.onAction(action => dispatcher.handleAlertAction(action));
   platform.pushGateway.onMessage(async ({ type, callId }) => {
     if (type === 'call') {
+      // A socket that died while the app was suspended would lose the Answer.
+      void socket.checkConnection({ shouldResync: false });
       await dispatcher.confirmAlert(callId);
     }
   });
