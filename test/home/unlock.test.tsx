@@ -1,5 +1,12 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  waitFor,
+  waitForElementToBeRemoved,
+} from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
+import { BUILDING_ID } from '../factories/account';
 import {
   buildEntryPoint,
   buildUnlockReply,
@@ -51,6 +58,23 @@ describe('the confirmation', () => {
 
     await act(container.socket.syncClock);
     expect(server.getEvents('unlock')).toEqual([]);
+  });
+
+  test('stays closed when its entry point is disabled and enabled again', async () => {
+    const { container } = await renderHome();
+    const { queryKey } = container.home.getEntryPointsQuery(BUILDING_ID);
+    await pressButton('Unlock Front lobby');
+    container.queryClient.setQueryData(queryKey, [
+      buildEntryPoint({ enabled: false }),
+    ]);
+    await waitForElementToBeRemoved(() =>
+      screen.getByText('Unlock Front lobby?'),
+    );
+
+    container.queryClient.setQueryData(queryKey, [buildEntryPoint()]);
+
+    await screen.findByText('Front lobby', { includeHiddenElements: true });
+    expect(screen.queryByText('Unlock Front lobby?')).toBeNull();
   });
 
   test('sends nothing when the phone stays locked', async () => {
@@ -152,10 +176,26 @@ describe('an unlock request', () => {
       await container.unlocks.unlockEntryPoint(ENTRY_POINT_ID);
     });
 
-    monotonicClock.mockRestore();
+    // The preset's performance.now is itself a mock, which mockRestore would leave returning undefined.
+    monotonicClock.mockImplementation(Date.now);
     expect(server.getEvents('unlock')).toMatchObject([
       { deadlineMs: serverTimeMs + 8000 },
     ]);
+  });
+
+  test("that fails corrects the estimate of the server's clock", async () => {
+    const { container, server } = await renderHome();
+    const serverTimeMs = Date.UTC(2100, 0, 1);
+    server.stubEvent('clock:sync', { serverTimeMs });
+    server.stubEvent('unlock', buildUnlockReply({ result: 'failed' }));
+
+    await unlockAndConfirm();
+
+    await waitFor(() =>
+      expect(container.socket.getServerTimeMs()).toBeGreaterThanOrEqual(
+        serverTimeMs,
+      ),
+    );
   });
 
   test('is not queued when it is confirmed offline', async () => {

@@ -15,30 +15,39 @@ export function createUnlocksService(
   socket: SocketClient,
   cryptography: Cryptography,
 ) {
+  async function sendRequest(sendUnlock: SendUnlock): Promise<UnlockOutcome> {
+    if (socket.getStatus() !== 'connected') {
+      return { status: 'failed', failure: 'notSent' };
+    }
+    try {
+      const reply = await sendUnlock({
+        requestId: cryptography.generateUuid(),
+        deadlineMs: socket.getServerTimeMs() + UNLOCK_DEADLINE_MS,
+      });
+      return getUnlockOutcome(reply, Date.now());
+    } catch (error) {
+      const isRefused = hasErrorCode(
+        error,
+        'not_found',
+        'forbidden',
+        'session_ended',
+      );
+      return {
+        status: 'failed',
+        failure: isRefused ? 'denied' : 'unconfirmed',
+      };
+    }
+  }
+
   return {
     /** Calls `sendUnlock` at most once, with a new request id and a deadline in server time. */
     async requestUnlock(sendUnlock: SendUnlock): Promise<UnlockOutcome> {
-      if (socket.getStatus() !== 'connected') {
-        return { status: 'failed', failure: 'notSent' };
+      const outcome = await sendRequest(sendUnlock);
+      if (outcome.status === 'failed') {
+        // A dead socket or a lagging estimate of server time would fail the next attempt too.
+        void socket.checkConnection({ shouldResync: false });
       }
-      try {
-        const reply = await sendUnlock({
-          requestId: cryptography.generateUuid(),
-          deadlineMs: socket.getServerTimeMs() + UNLOCK_DEADLINE_MS,
-        });
-        return getUnlockOutcome(reply, Date.now());
-      } catch (error) {
-        const isRefused = hasErrorCode(
-          error,
-          'not_found',
-          'forbidden',
-          'session_ended',
-        );
-        return {
-          status: 'failed',
-          failure: isRefused ? 'denied' : 'unconfirmed',
-        };
-      }
+      return outcome;
     },
   };
 }

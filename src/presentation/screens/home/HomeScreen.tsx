@@ -29,6 +29,14 @@ export function HomeScreen() {
   const entryPoints = useEnabledEntryPoints();
   const feed = useQuery(home.getFeedQuery(building.id));
   const [idToConfirm, setIdToConfirm] = useState<string | null>(null);
+  const entryPointToConfirm = entryPoints.data?.find(
+    ({ id }) => id === idToConfirm,
+  );
+
+  // The confirmation would otherwise reopen by itself when its entry point is listed again.
+  if (idToConfirm && !entryPointToConfirm) {
+    setIdToConfirm(null);
+  }
 
   // Until the entry points load, their placeholder stands for the whole screen.
   const { data, isError, fetchStatus } = entryPoints.data ? feed : entryPoints;
@@ -74,7 +82,7 @@ export function HomeScreen() {
         emptyState={hasEntryPoints ? <EmptyFeedRow /> : <NoEntryPoints />}
       />
       <UnlockConfirmation
-        entryPoint={entryPoints.data?.find(({ id }) => id === idToConfirm)}
+        entryPoint={entryPointToConfirm}
         onClose={() => setIdToConfirm(null)}
       />
     </Screen>
