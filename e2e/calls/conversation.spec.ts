@@ -82,6 +82,22 @@ test('one tap on Unlock opens the door and tells the visitor', async ({
     .toMatchObject([{ method: 'call', result: 'success' }]);
 });
 
+test('Unlock appears above the position of Answer', async ({
+  phone,
+  callUnit,
+  answerCall,
+}) => {
+  const getButtonBox = (name: string) =>
+    phone.getByRole('dialog').getByRole('button', { name }).boundingBox();
+  await callUnit();
+  const answerBox = (await getButtonBox('Answer'))!;
+
+  await answerCall();
+
+  const unlockBox = (await getButtonBox('Unlock'))!;
+  expect(unlockBox.y + unlockBox.height).toBeLessThan(answerBox.y);
+});
+
 test('a call that everyone declines shows No answer', async ({
   kiosk,
   phone,

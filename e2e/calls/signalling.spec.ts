@@ -2,6 +2,7 @@ import { expect } from '../support';
 import {
   alterCiphertext,
   dropSignal,
+  expectAudibleAudio,
   expectMovingVideo,
   interceptCallFrames,
   test,
@@ -77,4 +78,24 @@ test('the preview recovers from lost signalling', async ({
 
   await expectMovingVideo(phone);
   await expect(phone.getByText('Video unavailable')).toBeHidden();
+});
+
+test('an Answer before the preview is negotiated connects video and audio', async ({
+  kiosk,
+  phone,
+  callUnit,
+  answerCall,
+}) => {
+  let isDroppingSignals = true;
+  await interceptCallFrames(phone, frame => {
+    isDroppingSignals &&= !frame.includes('"call:answer"');
+    return isDroppingSignals ? dropSignal(frame) : frame;
+  });
+  await callUnit();
+
+  await answerCall();
+
+  await expectMovingVideo(phone);
+  await expectAudibleAudio(phone);
+  await expectAudibleAudio(kiosk);
 });

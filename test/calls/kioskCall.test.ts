@@ -1,9 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import type { CallStartRequest } from '../../src/domain/api';
+import { deriveResidentSignallingKey } from '../../src/infrastructure/calls/callKeys';
+import { createSignallingChannel } from '../../src/infrastructure/calls/signallingChannel';
 import { buildKioskCall } from '../factories/calls';
 import { StubbedError } from '../fakes/httpServer';
 import { pressButton } from '../support/interactions';
-import type { AppOptions } from '../support/renderApp';
+import type { AppOptions, TestApp } from '../support/renderApp';
 import { advanceTime, renderKiosk } from '../support/renderKiosk';
 
 const CURRENT_CALL_ROUTE = 'GET /kiosk/calls/current';
@@ -23,6 +25,42 @@ async function renderCallingKiosk(arrange?: AppOptions['arrange']) {
   const [{ callId }] = server.getEvents('call:start') as [CallStartRequest];
   return { ...app, callId };
 }
+
+/** Sends the kiosk an encrypted offer, as a ringing device does. */
+async function requestPreview(
+  { container, platform, server }: TestApp,
+  peerId: string,
+) {
+  const [{ callId, publicKey, signature }] = server.getEvents('call:start') as [
+    CallStartRequest,
+  ];
+  const { keyPair } = container.kiosk.modeStore.getState().identity!;
+  const key = deriveResidentSignallingKey(platform.cryptography, callId, {
+    identityKey: keyPair.publicKey,
+    publicKey,
+    signature,
+  });
+  const signal = await createSignallingChannel('resident', key).encryptMessage({
+    type: 'offer',
+    negotiationId: 1,
+    sdp: 'v=0',
+  });
+  server.emit('call:signal', { callId, peerId, signal });
+}
+
+test("a decline closes only that resident's preview", async () => {
+  const app = await renderCallingKiosk();
+  const { connections } = app.platform.callMedia;
+  await requestPreview(app, 'phone');
+  await requestPreview(app, 'roommate-phone');
+  await waitFor(() => expect(connections).toHaveLength(2));
+
+  app.server.emit('call:declined', { callId: app.callId, peerIds: ['phone'] });
+
+  await waitFor(() =>
+    expect(connections.map(({ isClosed }) => isClosed)).toEqual([true, false]),
+  );
+});
 
 test('a declined call reads No answer, with Call again and Enter code', async () => {
   const { server, callId } = await renderCallingKiosk();
