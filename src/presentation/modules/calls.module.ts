@@ -66,8 +66,6 @@ export function createCallsModule(
   platform.callAlert.onAction(action => dispatcher.handleAlertAction(action));
   platform.pushGateway.onMessage(async ({ type, callId }) => {
     if (type === 'call') {
-      // A socket that died while the app was suspended would lose the Answer.
-      void socket.checkConnection({ shouldResync: false });
       await dispatcher.confirmAlert(callId);
     }
   });
