@@ -7,7 +7,7 @@ from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from perron.auth.callers import KioskCaller, Member, UserCaller
-from perron.auth.device_authentication import authenticate_kiosk_credential
+from perron.auth.device_authentication import authenticate_kiosk
 from perron.auth.user_authentication import authenticate_access_token
 from perron.context import AppContext
 from perron.core.errors import UnauthorizedError
@@ -43,7 +43,7 @@ async def get_current_user(context: Context, token: BearerToken) -> UserCaller:
 
 
 async def get_current_kiosk(context: Context, token: BearerToken) -> KioskCaller:
-    return await authenticate_kiosk_credential(context, token)
+    return await authenticate_kiosk(context, token)
 
 
 CurrentUser = Annotated[UserCaller, Depends(get_current_user)]

@@ -6,8 +6,8 @@ from perron.auth.callers import KioskCaller, UserCaller
 from perron.auth.device_authentication import (
     CONTROLLER_CREDENTIAL_PREFIX,
     KIOSK_CREDENTIAL_PREFIX,
-    authenticate_controller_credential,
-    authenticate_kiosk_credential,
+    authenticate_controller,
+    authenticate_kiosk,
 )
 from perron.auth.schemas import HandshakeAuth
 from perron.auth.user_authentication import authenticate_access_token
@@ -44,11 +44,11 @@ async def authenticate_handshake(
         raise UnauthorizedError("The handshake needs auth.token") from error
 
     if token.startswith(KIOSK_CREDENTIAL_PREFIX):
-        kiosk_caller = await authenticate_kiosk_credential(context, token)
+        kiosk_caller = await authenticate_kiosk(context, token)
         peer = SocketPeer(PeerKind.KIOSK, kiosk_caller.kiosk.id, socket_id)
         return peer, _list_kiosk_rooms(kiosk_caller)
     if token.startswith(CONTROLLER_CREDENTIAL_PREFIX):
-        controller_caller = await authenticate_controller_credential(context, token)
+        controller_caller = await authenticate_controller(context, token)
         peer = SocketPeer(PeerKind.CONTROLLER, controller_caller.controller_id, socket_id)
         return peer, [rooms.get_controller_room(controller_caller.controller_id)]
     user_caller = await authenticate_access_token(context, token)

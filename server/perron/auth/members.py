@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -12,13 +13,14 @@ from perron.models.user import User
 from perron.realtime import rooms
 from perron.realtime.events import DirectoryUpdateEvent
 
+_SELECT_RESIDENT_IDS = select(Membership.user_id).where(
+    col(Membership.unit_id) == bindparam("unit_id"), Membership.status == MembershipStatus.ACTIVE
+)
+
 
 async def list_resident_ids(session: AsyncSession, unit_id: UUID) -> Sequence[UUID]:
     """Return the user ids of the unit's active residents."""
-    statement = select(Membership.user_id).where(
-        Membership.unit_id == unit_id, Membership.status == MembershipStatus.ACTIVE
-    )
-    return (await session.exec(statement)).all()
+    return (await session.exec(_SELECT_RESIDENT_IDS, params={"unit_id": unit_id})).all()
 
 
 def emit_directory_update(transaction: Transaction, building_id: UUID) -> None:

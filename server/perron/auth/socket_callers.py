@@ -1,14 +1,10 @@
 """Caller loaders for socket handlers. Each checks the peer in the database again."""
 
-from sqlmodel import col
-
 from perron.auth.callers import ControllerCaller, KioskCaller, UserCaller
-from perron.auth.device_authentication import find_controller_caller, find_kiosk_caller
+from perron.auth.device_authentication import authenticate_controller, authenticate_kiosk
 from perron.auth.user_authentication import load_session_caller
 from perron.context import AppContext
 from perron.core.errors import ForbiddenError
-from perron.models.entry_point import EntryPoint
-from perron.models.kiosk import Kiosk
 from perron.realtime.socket_router import PeerKind, SocketPeer
 
 
@@ -24,12 +20,12 @@ async def load_user_caller(context: AppContext, peer: SocketPeer) -> UserCaller:
 
 async def load_kiosk_caller(context: AppContext, peer: SocketPeer) -> KioskCaller:
     _require_kind(peer, PeerKind.KIOSK)
-    return await find_kiosk_caller(context, col(Kiosk.id) == peer.id)
+    return await authenticate_kiosk(context, peer.id)
 
 
 async def load_controller_caller(context: AppContext, peer: SocketPeer) -> ControllerCaller:
     _require_kind(peer, PeerKind.CONTROLLER)
-    return await find_controller_caller(context, col(EntryPoint.controller_id) == peer.id)
+    return await authenticate_controller(context, peer.id)
 
 
 async def load_user_or_kiosk_caller(

@@ -8,6 +8,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from perron.auth.callers import KioskCaller, UserCaller
 from perron.auth.members import list_resident_ids
 from perron.core.errors import NotFoundError
+from perron.core.rows import find_row
 from perron.models.call import Call
 
 
@@ -29,7 +30,7 @@ async def load_call(
     for_update: bool = False,
 ) -> Call:
     """Raise `NotFoundError` for a non-participant, which hides whether the call exists."""
-    call = await session.get(Call, call_id, with_for_update=for_update)
+    call = await find_row(session, Call, call_id, for_update=for_update)
     if call is None or not _is_participant(caller, call):
         raise NotFoundError(f"Call {call_id} not found")
     return call

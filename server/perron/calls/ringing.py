@@ -15,6 +15,7 @@ from perron.calls.termination import end_kiosk_calls
 from perron.context import AppContext, Transaction
 from perron.core.errors import ConflictError, NotFoundError
 from perron.core.metrics import CALL_RINGS
+from perron.core.rows import find_row
 from perron.devices.notifications import push_incoming_call
 from perron.models.call import Call, CallEndReason, CallState
 from perron.models.unit import Unit
@@ -47,7 +48,7 @@ async def start_call(
 async def _list_callable_resident_ids(
     transaction: Transaction, caller: KioskCaller, unit_id: UUID
 ) -> Sequence[UUID]:
-    unit = await transaction.session.get(Unit, unit_id)
+    unit = await find_row(transaction.session, Unit, unit_id)
     is_listed = unit and unit.building_id == caller.building.id and not unit.hidden_from_kiosk
     resident_ids = await list_resident_ids(transaction.session, unit_id) if is_listed else []
     if not resident_ids:

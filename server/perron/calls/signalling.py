@@ -11,6 +11,7 @@ from perron.calls.participants import list_callee_ids, load_call
 from perron.calls.schemas import CallSignalRequest
 from perron.context import AppContext
 from perron.core.errors import NotFoundError
+from perron.core.rows import find_row
 from perron.models.call import Call
 from perron.models.user_session import UserSession
 from perron.realtime import rooms
@@ -36,7 +37,7 @@ async def relay_signal(
 
 
 async def _load_peer(session: AsyncSession, call: Call, peer_id: UUID | None) -> UserSession:
-    peer = await session.get(UserSession, peer_id) if peer_id else None
+    peer = await find_row(session, UserSession, peer_id) if peer_id else None
     if peer is None or peer.user_id not in await list_callee_ids(session, call):
         raise NotFoundError(f"Peer {peer_id} is not part of call {call.id}")
     return peer

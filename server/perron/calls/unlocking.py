@@ -7,6 +7,7 @@ from perron.calls.schemas import CallUnlockRequest
 from perron.context import AppContext
 from perron.core.clock import from_epoch_ms
 from perron.core.errors import NotFoundError
+from perron.core.rows import find_row
 from perron.models.entry_point import EntryPoint
 from perron.models.unlock_event import UnlockMethod, UnlockReason, UnlockResult
 from perron.realtime import rooms
@@ -20,7 +21,7 @@ async def unlock_from_call(
 ) -> UnlockReply:
     async with context.begin() as transaction:
         call = await load_call(transaction.session, caller, payload.call_id)
-        entry_point = await transaction.session.get(EntryPoint, call.entry_point_id)
+        entry_point = await find_row(transaction.session, EntryPoint, call.entry_point_id)
         if entry_point is None:
             raise NotFoundError(f"Entry point {call.entry_point_id} not found")
         request = UnlockRequest(

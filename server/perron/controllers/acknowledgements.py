@@ -3,6 +3,7 @@
 from perron.auth.socket_callers import load_controller_caller
 from perron.context import AppContext
 from perron.controllers.schemas import CommandAcknowledgement
+from perron.core.rows import find_row
 from perron.models.unlock_event import UnlockEvent, UnlockReason
 from perron.realtime.socket_router import SocketPeer
 from perron.unlocks.outcomes import settle_event
@@ -27,6 +28,6 @@ async def record_acknowledgement(
 
     caller = await load_controller_caller(context, peer)
     async with context.begin() as transaction:
-        event = await transaction.session.get(UnlockEvent, command_id, with_for_update=True)
+        event = await find_row(transaction.session, UnlockEvent, command_id, for_update=True)
         if event is not None and event.entry_point_id == caller.entry_point.id:
             await settle_event(transaction, event, reason)

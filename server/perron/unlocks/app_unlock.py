@@ -4,6 +4,7 @@ from perron.auth.callers import UserCaller
 from perron.context import AppContext
 from perron.core.clock import from_epoch_ms
 from perron.core.errors import NotFoundError
+from perron.core.rows import find_row
 from perron.models.entry_point import EntryPoint
 from perron.models.unlock_event import UnlockMethod, UnlockReason
 from perron.unlocks.requests import UnlockRequest
@@ -16,7 +17,7 @@ async def unlock_from_app(
 ) -> UnlockReply:
     not_found_error = NotFoundError(f"Entry point {payload.entry_point_id} not found")
     async with context.begin() as transaction:
-        entry_point = await transaction.session.get(EntryPoint, payload.entry_point_id)
+        entry_point = await find_row(transaction.session, EntryPoint, payload.entry_point_id)
         if entry_point is None:
             raise not_found_error
         member = caller.members_by_building_id.get(entry_point.building_id)

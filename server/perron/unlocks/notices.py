@@ -4,6 +4,7 @@ from collections.abc import Iterable, Sequence
 from datetime import timedelta
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlmodel import col, select
 
 from perron.context import Transaction
@@ -14,6 +15,10 @@ from perron.models.entry_point import EntryPoint
 from perron.realtime.events import CodeUpdateEvent
 from perron.realtime.rooms import get_controller_room, get_user_room
 from perron.unlocks.schemas import CodesChangedEvent, VisitorActivityEvent
+
+_SELECT_CONTROLLER_IDS = select(col(EntryPoint.controller_id)).where(
+    col(EntryPoint.id).in_(bindparam("entry_point_ids"))
+)
 
 
 async def notify_visitor_activity(
@@ -46,6 +51,6 @@ async def _notify_controllers(
     transaction: Transaction, entry_point_ids: Iterable[UUID], event: ServerEvent
 ) -> None:
     controller_ids = await transaction.session.exec(
-        select(col(EntryPoint.controller_id)).where(col(EntryPoint.id).in_(entry_point_ids))
+        _SELECT_CONTROLLER_IDS, params={"entry_point_ids": list(entry_point_ids)}
     )
     transaction.emit(event, *map(get_controller_room, filter(None, controller_ids)))
