@@ -81,6 +81,7 @@ EVENT_ROLES = {
     "call:start": KIOSK,
     "call:answer": RESIDENT,
     "call:decline": RESIDENT,
+    "call:unlock": RESIDENT,
     "call:signal": RESIDENT | KIOSK,
     "call:end": RESIDENT | KIOSK,
     "kiosk:heartbeat": ANY_KIOSK,
