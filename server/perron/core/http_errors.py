@@ -6,6 +6,7 @@ from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from starlette.exceptions import HTTPException
+from starlette.middleware.errors import ServerErrorMiddleware
 
 from perron.core.error_mapping import OUTAGE_ERRORS, to_perron_error
 from perron.core.errors import (
@@ -44,6 +45,7 @@ async def handle_error(_request: Request, error: Exception) -> JSONResponse:
 
 
 def add_error_handlers(app: FastAPI) -> None:
-    handled_types = (PerronError, RequestValidationError, HTTPException, *OUTAGE_ERRORS, Exception)
-    for error_type in handled_types:
+    for error_type in (PerronError, RequestValidationError, HTTPException, *OUTAGE_ERRORS):
         app.add_exception_handler(error_type, handle_error)
+    # A handler for `Exception` runs outside every middleware, so its 500 would lack X-Request-ID.
+    app.add_middleware(ServerErrorMiddleware, handler=handle_error)

@@ -1,3 +1,14 @@
+from unittest.mock import Mock
+
+import pytest
+
+
+@pytest.fixture
+async def internal_error_response(client, resident, monkeypatch):
+    monkeypatch.setattr("perron.auth.profile.build_profile", Mock(side_effect=RuntimeError))
+    return await client.get("/me", headers=resident.headers)
+
+
 async def test_unknown_path_gets_the_error_body(client):
     response = await client.get("/no-such-path")
 
@@ -22,3 +33,12 @@ async def test_validation_error_does_not_echo_the_value(client):
     response = await client.post("/auth/verify", json={"code": "1234567"})
 
     assert "1234567" not in response.text
+
+
+def test_unexpected_exception_gets_the_error_body(internal_error_response):
+    assert internal_error_response.status_code == 500
+    assert internal_error_response.json()["code"] == "internal_error"
+
+
+def test_response_to_an_unexpected_exception_has_a_request_id(internal_error_response):
+    assert "X-Request-ID" in internal_error_response.headers
