@@ -113,6 +113,10 @@ test('Android: a release is not signed with the debug key', () => {
   assert.doesNotMatch(buildScript, /signingConfigs\.debug/);
 });
 
+test('Android: the Play install referrer library is excluded', () => {
+  assert.match(buildScript, /exclude group: "com\.android\.installreferrer"/);
+});
+
 test('Android: the application id and version are those of the product', () => {
   assert.deepEqual(
     findCaptures(buildScript, /(?:applicationId|versionName) "(.+)"/g),
