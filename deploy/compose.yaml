@@ -40,6 +40,9 @@ services:
     command: [perron-server, api]
     deploy:
       replicas: 2
+    # Each socket is an open file, and the default soft limit can be 1,024.
+    ulimits:
+      nofile: 65536
     healthcheck:
       test:
         - CMD
@@ -95,9 +98,10 @@ services:
     image: caddy:2
     environment:
       PERRON_DOMAIN: ${PERRON_DOMAIN:?}
+    # IPv4 only: Docker would give all IPv6 clients one source address, and so one rate limit.
     ports:
-      - 80:80
-      - 443:443
+      - 0.0.0.0:80:80
+      - 0.0.0.0:443:443
     volumes:
       - ./Caddyfile:/etc/caddy/Caddyfile:ro
       - caddy:/data
