@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { SPACING, TOUCH_TARGET } from '../constants';
+import { MAX_BAR_FONT_SCALE, SPACING, TOUCH_TARGET } from '../constants';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -26,6 +26,7 @@ export function BackHeader({ title, onBack, action }: BackHeaderProps) {
         variant="headline"
         align="center"
         numberOfLines={1}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         style={styles.title}
       >
         {title}

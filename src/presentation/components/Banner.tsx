@@ -1,5 +1,12 @@
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import {
+  MAX_INLINE_FONT_SCALE,
   RADIUS,
   SPACING,
   TONE_COLORS,
@@ -35,6 +42,7 @@ export function Banner({
 }: BannerProps) {
   const { colors } = useTheme();
   const { foreground, background } = TONE_COLORS[tone];
+  const isStacked = useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE;
 
   const content = (
     <>
@@ -54,7 +62,12 @@ export function Banner({
 
   return (
     <View
-      style={[styles.banner, { backgroundColor: colors[background] }, style]}
+      style={[
+        styles.banner,
+        !isStacked && styles.inlineBanner,
+        { backgroundColor: colors[background] },
+        style,
+      ]}
     >
       {onPress ? (
         <Touchable onPress={onPress} style={styles.content}>
@@ -67,7 +80,10 @@ export function Banner({
         </View>
       )}
       {action && (
-        <Touchable onPress={action.onPress} style={styles.action}>
+        <Touchable
+          onPress={action.onPress}
+          style={[styles.action, !isStacked && styles.inlineAction]}
+        >
           <AppText
             variant="bodyStrong"
             color={foreground}
@@ -83,15 +99,11 @@ export function Banner({
 }
 
 const styles = StyleSheet.create({
-  banner: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: 14,
-    borderRadius: RADIUS.control,
-  },
+  banner: { paddingHorizontal: 14, borderRadius: RADIUS.control },
+  inlineBanner: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   content: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
@@ -101,8 +113,8 @@ const styles = StyleSheet.create({
   action: {
     minHeight: TOUCH_TARGET.phone,
     minWidth: TOUCH_TARGET.phone,
-    maxWidth: '35%',
     justifyContent: 'center',
   },
+  inlineAction: { maxWidth: '35%' },
   actionLabel: { textDecorationLine: 'underline' },
 });

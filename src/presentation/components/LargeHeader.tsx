@@ -1,6 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CONTENT_INSET, SPACING, TOUCH_TARGET } from '../constants';
+import {
+  CONTENT_INSET,
+  MAX_BAR_FONT_SCALE,
+  SPACING,
+  TOUCH_TARGET,
+} from '../constants';
 import { AppText } from './AppText';
 
 interface LargeHeaderProps {
@@ -13,7 +18,11 @@ export function LargeHeader({ title, action }: LargeHeaderProps) {
   return (
     <View style={styles.header}>
       <View style={styles.title}>
-        <AppText role="heading" variant="largeTitle">
+        <AppText
+          role="heading"
+          variant="largeTitle"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
           {title}
         </AppText>
       </View>

@@ -7,6 +7,7 @@ import {
   type ScaledSize,
 } from 'react-native';
 import {
+  MAX_INLINE_FONT_SCALE,
   SPACING,
   TEXT_STYLES,
   type ColorName,
@@ -23,8 +24,6 @@ import { StatusDot } from './StatusDot';
 import { Touchable } from './Touchable';
 
 const ROW_PADDING = 14;
-// Above this scale, a chip or button beside the text would leave it too narrow to read.
-const MAX_INLINE_FONT_SCALE = 1.3;
 // Below this width, a chip or value beside the subtitle would wrap most subtitles.
 const MIN_REGULAR_WIDTH = 375;
 
@@ -49,6 +48,8 @@ interface ListRowProps extends AccessibilityProps {
   value?: string;
   /** Non-interactive content, read as part of the row. */
   trailing?: ReactNode;
+  /** An Icon, which stays at the end of the row at every text size. */
+  indicator?: ReactNode;
   /** A button or toggle. It is a sibling of the pressable area, so screen readers reach both. */
   control?: ReactNode;
   hasChevron?: boolean;
@@ -70,6 +71,7 @@ export function ListRow({
   leading,
   value,
   trailing,
+  indicator,
   control,
   hasChevron = false,
   position = 'middle',
@@ -138,6 +140,7 @@ export function ListRow({
         )}
       </View>
       {placement === 'besideText' && accessories}
+      {indicator}
       {hasChevron && <Icon name="chevron-right" color="offline" />}
     </>
   );
@@ -213,11 +216,11 @@ const createStyles = (colors: ThemeColors) =>
       minHeight: 56,
       paddingVertical: 11,
     },
-    text: { flex: 1 },
+    text: { flex: 1, minWidth: 0 },
     narrowText: { gap: 2 },
     titleLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
     subtitleLine: { flexDirection: 'row', gap: 5 },
     dot: { justifyContent: 'center' },
-    subtitle: { flexShrink: 1 },
+    subtitle: { flexShrink: 1, minWidth: 0 },
     value: { maxWidth: '40%' },
   });

@@ -41,7 +41,7 @@ export function OptionList<Value extends string>({
             title={option.label}
             subtitle={option.description}
             icon={option.icon}
-            trailing={
+            indicator={
               <Icon
                 name={isSelected ? 'check-circle' : 'radio-button-unchecked'}
                 color={isSelected ? 'primary' : 'offline'}

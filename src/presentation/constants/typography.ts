@@ -62,7 +62,17 @@ export const TEXT_STYLES = {
 
 export type TextVariant = keyof typeof TEXT_STYLES;
 
+/** Above this scale, a chip or button moves below the text that it would leave too narrow. */
+export const MAX_INLINE_FONT_SCALE = 1.3;
+
+/** Limit for a label in a bar of fixed width, such as a header, where it cannot wrap. */
+export const MAX_BAR_FONT_SCALE = 1.2;
+
 /** Titles scale less than body text, because at 200% one word would exceed a 320-point screen. */
 export function getMaxFontScale(variant: TextVariant): number {
-  return TEXT_STYLES[variant].fontSize >= TEXT_STYLES.title.fontSize ? 1.4 : 2;
+  const { fontSize } = TEXT_STYLES[variant];
+  if (fontSize >= TEXT_STYLES.title.fontSize) {
+    return 1.4;
+  }
+  return fontSize >= TEXT_STYLES.subtitle.fontSize ? 1.6 : 2;
 }

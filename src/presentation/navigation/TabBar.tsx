@@ -7,15 +7,13 @@ import { AppText, Icon, Touchable } from '../components';
 import {
   ICON_SIZE,
   type IconName,
+  MAX_BAR_FONT_SCALE,
   MAX_CONTENT_WIDTH,
   RADIUS,
   SPACING,
   type ThemeColors,
 } from '../constants';
 import { useThemedStyles } from '../hooks/useThemedStyles';
-
-// Five labels share 320 points, so they scale less than other text.
-const MAX_LABEL_SCALE = 1.2;
 
 export function createTabOptions(
   label: string,
@@ -92,7 +90,7 @@ function TabButton({ options, isSelected, onPress }: TabButtonProps) {
             <AppText
               variant="tab"
               color="white"
-              maxFontSizeMultiplier={MAX_LABEL_SCALE}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             >
               {options.tabBarBadge}
             </AppText>
@@ -104,7 +102,7 @@ function TabButton({ options, isSelected, onPress }: TabButtonProps) {
         color={color}
         numberOfLines={1}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={MAX_LABEL_SCALE}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
       >
         {options.title}
       </AppText>

@@ -14,6 +14,8 @@ import { KioskCallAvatar } from './KioskCallAvatar';
 import { OwnVideo } from './OwnVideo';
 import { ConnectionPill } from './StatusPill';
 
+const OWN_VIDEO_WIDTH = 168;
+
 function getDeniedDevices({
   isCameraDenied,
   isMicrophoneDenied,
@@ -32,7 +34,9 @@ interface KioskCallViewProps {
 
 export function KioskCallView({ call, title, onHangUp }: KioskCallViewProps) {
   const { t } = useTranslation();
-  const { inset, isCompact } = useKioskLayout();
+  const { inset, isCompact, isLandscape } = useKioskLayout();
+  // In landscape the visitor's own video is level with the text, and would cover a long name.
+  const textInset = isLandscape ? inset + OWN_VIDEO_WIDTH + SPACING.lg : inset;
   const { connectedAtMs, residentName, media } = call;
   const isCalling = connectedAtMs === null;
   const deniedDevices = getDeniedDevices(media);
@@ -53,7 +57,7 @@ export function KioskCallView({ call, title, onHangUp }: KioskCallViewProps) {
           contentContainerStyle={[
             styles.body,
             media.residentVideo && styles.bodyOverVideo,
-            { paddingHorizontal: inset },
+            { paddingHorizontal: textInset },
           ]}
         >
           {!media.residentVideo && (
@@ -140,7 +144,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     right: 0,
     bottom: 0,
-    width: 168,
+    width: OWN_VIDEO_WIDTH,
     height: 200,
   },
   compactOwnVideo: { width: 96, height: 120 },

@@ -4,13 +4,12 @@ import type { TouchableProps } from '../../components/Touchable';
 import {
   type ColorPair,
   type IconName,
+  MAX_BAR_FONT_SCALE,
   RADIUS,
   SPACING,
 } from '../../constants';
 import { useTheme } from '../../providers/ThemeProvider';
 
-/** Four labels share one row, and would break inside a word at a larger scale. */
-const MAX_LABEL_SCALE = 1.2;
 const ICON_RATIO = 0.46;
 
 const VARIANT_COLORS = {
@@ -69,7 +68,7 @@ export function RoundButton({
         align="center"
         numberOfLines={1}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={MAX_LABEL_SCALE}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
       >
         {label}
       </AppText>

@@ -1,12 +1,18 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import { isScheduled, joinEntryPointNames } from '../../../domain/accessCodes';
 import type { CreatedAccessCode } from '../../../domain/api';
 import { formatDigitCode, spellDigitCode } from '../../../domain/digitCode';
 import { countCalendarDaysBetween } from '../../../domain/wallClock';
 import { AppText, GradientSurface, Icon, StatusChip } from '../../components';
-import { CONTENT_INSET, FIXED_COLORS, RADIUS, SPACING } from '../../constants';
+import {
+  CONTENT_INSET,
+  FIXED_COLORS,
+  MAX_INLINE_FONT_SCALE,
+  RADIUS,
+  SPACING,
+} from '../../constants';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { CATEGORY_ICONS } from './codeAppearance';
 import { useBuildingTime } from './useBuildingTime';
@@ -21,6 +27,8 @@ export function CodeCard({ createdCode, buildingName }: CodeCardProps) {
   const { formatDate, formatDay, formatDayAndTime, formatShortTime } =
     useDateFormatter();
   const { now, nowMs } = useBuildingTime();
+  const isInline = useWindowDimensions().fontScale <= MAX_INLINE_FONT_SCALE;
+  const validityAlignment = isInline ? 'right' : 'left';
   const { code, accessCode } = createdCode;
   const { validFrom, validUntil } = accessCode;
 
@@ -64,16 +72,16 @@ export function CodeCard({ createdCode, buildingName }: CodeCardProps) {
           strokeDasharray="3 3"
         />
       </Svg>
-      <View style={styles.footer}>
-        <View accessible style={styles.location}>
+      <View style={[styles.footer, isInline && styles.inlineFooter]}>
+        <View accessible style={isInline && styles.location}>
           <AppText color="white">{joinEntryPointNames(accessCode)}</AppText>
           <AppText color="white">{buildingName}</AppText>
         </View>
-        <View accessible style={styles.validity}>
-          <AppText color="white" align="right">
+        <View accessible style={isInline && styles.validity}>
+          <AppText color="white" align={validityAlignment}>
             {start}
           </AppText>
-          <AppText color="white" align="right">
+          <AppText color="white" align={validityAlignment}>
             {end}
           </AppText>
         </View>
@@ -87,7 +95,8 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   label: { flex: 1 },
   digits: { marginVertical: SPACING.xl },
-  footer: { flexDirection: 'row', gap: SPACING.md, marginTop: SPACING.md },
+  footer: { gap: SPACING.md, marginTop: SPACING.md },
+  inlineFooter: { flexDirection: 'row' },
   location: { flex: 1 },
   validity: { maxWidth: '62%' },
 });

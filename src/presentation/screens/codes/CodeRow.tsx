@@ -15,7 +15,12 @@ import {
   Touchable,
   type RowPosition,
 } from '../../components';
-import { ICON_SIZE, SPACING, type ThemeColors } from '../../constants';
+import {
+  ICON_SIZE,
+  MAX_BAR_FONT_SCALE,
+  SPACING,
+  type ThemeColors,
+} from '../../constants';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useIsOffline } from '../../hooks/useIsOffline';
@@ -76,7 +81,11 @@ export function CodeRow({ accessCode, position, time }: CodeRowProps) {
         style={[styles.revokeAction, !isSwiped && styles.hiddenAction]}
       >
         <Icon name="block" size={ICON_SIZE.sm} color="white" />
-        <AppText variant="captionStrong" color="white">
+        <AppText
+          variant="captionStrong"
+          color="white"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
           {t('codes.revoke.action')}
         </AppText>
       </Touchable>

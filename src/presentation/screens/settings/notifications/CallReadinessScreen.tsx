@@ -63,7 +63,7 @@ export function CallReadinessScreen({
               key={name}
               icon={SETTING_ICONS[name]}
               title={t(`notifications.readiness.passedChecks.${name}`)}
-              trailing={<Icon name="check-circle" color="success" />}
+              indicator={<Icon name="check-circle" color="success" />}
             />
           ))}
         </ListGroup>

@@ -88,7 +88,7 @@ export function PermissionOnboardingScreen({
             icon={SETTING_ICONS[name]}
             title={t(`notifications.permissions.${name}.title`)}
             subtitle={t(`notifications.permissions.${name}.reason`)}
-            trailing={
+            indicator={
               statuses[name] === 'granted' && (
                 <Icon name="check-circle" color="success" />
               )
