@@ -41,7 +41,7 @@ textarea {
   z-index: 100000;
   pointer-events: none;
   /* Black over a light screen and white over a dark or dimmed one. */
-  --contrasting-backdrop: blur(8px) grayscale(1) brightness(0.7) invert(1)
+  --contrasting-backdrop: grayscale(1) brightness(0.7) invert(1)
     contrast(100);
 }
 

@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 import { buildKioskConfiguration, KIOSK_CREDENTIAL } from '../factories/kiosk';
 import { pressButton } from '../support/interactions';
 import { renderApp, restartApp } from '../support/renderApp';
@@ -85,4 +86,15 @@ test('a tablet with no network says why it has no code', async () => {
   await pressButton(SET_UP_LABEL);
 
   expect(await screen.findByText(/Check your connection/)).toBeOnTheScreen();
+});
+
+test("Android's Back returns from the pairing code to sign-in", async () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await showPairingCode();
+
+  await act(async () =>
+    addListener.mock.calls.forEach(([, handleBack]) => handleBack()),
+  );
+
+  expect(await screen.findByText('Welcome home')).toBeOnTheScreen();
 });
