@@ -26,6 +26,8 @@ import { useScrollOverflow } from './useScrollOverflow';
 
 interface SheetContentProps extends PropsWithChildren {
   isVisible: boolean;
+  /** True while a confirmation above the sheet needs the screen reader's focus. */
+  isCovered: boolean;
   title: string;
   footer?: ReactNode;
   hasCloseButton: boolean;
@@ -34,6 +36,7 @@ interface SheetContentProps extends PropsWithChildren {
 
 export function SheetContent({
   isVisible,
+  isCovered,
   title,
   footer,
   hasCloseButton,
@@ -58,7 +61,7 @@ export function SheetContent({
     <View
       role="dialog"
       aria-label={title}
-      aria-modal={isVisible}
+      aria-modal={isVisible && !isCovered}
       aria-hidden={!isVisible}
       onAccessibilityEscape={onCloseRequest}
       style={[styles.dialog, !isVisible && styles.inert]}

@@ -129,6 +129,7 @@ export function SheetModal({
           <SheetContent
             {...visibleContent}
             isVisible={isVisible}
+            isCovered={isConfirming}
             hasCloseButton={isDismissible}
             onCloseRequest={requestClose}
           />
