@@ -52,12 +52,15 @@ describe('an expired access token', () => {
     jest
       .spyOn(platform.secureStorage, 'setItem')
       .mockRejectedValue(new Error('Keychain unavailable'));
-
     await expect(container.account.reloadProfile()).rejects.toThrow(
       'Keychain unavailable',
     );
 
-    expect(container.session.getAccessToken()).toBe(TOKENS.accessToken);
+    await Promise.allSettled([container.account.reloadProfile()]);
+
+    expect(server.getRequests('GET /me').at(-1)?.headers.authorization).toBe(
+      `Bearer ${TOKENS.accessToken}`,
+    );
   });
 
   test('is refreshed when the socket handshake refuses it', async () => {

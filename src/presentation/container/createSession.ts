@@ -62,7 +62,6 @@ export function createSession({
     onSignIn: signIns.subscribe,
     /** The handler removes whatever its feature holds of the user. */
     onSignOut: signOuts.subscribe,
-    getAccessToken: credentials.getToken,
     selectBuilding(selectedBuildingId: string) {
       settingsStore.setState({ selectedBuildingId });
     },
