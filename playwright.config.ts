@@ -12,7 +12,7 @@ export default defineConfig<{ variant: Variant }>({
   reporter: 'list',
   forbidOnly: Boolean(process.env.CI),
   fullyParallel: true,
-  // Generous, because one test can encode and decode video in three pages on two cores.
+  // Long, because one test can encode and decode video in three pages on two cores.
   timeout: 120_000,
   expect: { timeout: 20_000 },
   use: {

@@ -2,14 +2,14 @@ import type { Language } from '../src/presentation/i18n';
 
 // server/dev/tools/schemas.py holds the default of every optional field.
 
-export interface MemberInput {
+interface MemberInput {
   name: string | null;
   /** Unique by default. The email of an existing user adds a membership to that user. */
   email?: string;
   status?: 'invited' | 'active' | 'removed';
 }
 
-export interface UnitInput {
+interface UnitInput {
   label: string;
   directoryName: string;
   hiddenFromKiosk?: boolean;
@@ -36,11 +36,11 @@ export interface BuildingInput {
 
 type Stored<Input> = Required<Input> & { id: string };
 
-export type MemberFixture = Stored<MemberInput>;
+type MemberFixture = Stored<MemberInput>;
 
 export type EntryPointFixture = Stored<EntryPointInput>;
 
-export interface UnitFixture extends Stored<UnitInput> {
+interface UnitFixture extends Stored<UnitInput> {
   residents: MemberFixture[];
 }
 

@@ -74,8 +74,8 @@ test('anomaly: tailgating at a garage reaches the manager', async ({
   await doors.pressExit(entryPoint.id);
   await doors.updateDoor(entryPoint.id, { isDoorOpen: true });
 
-  await doors.passThrough(entryPoint.id);
-  await doors.passThrough(entryPoint.id);
+  await doors.simulatePassage(entryPoint.id);
+  await doors.simulatePassage(entryPoint.id);
 
   await expect(getAlertRow(phone, 'Possible tailgating')).toBeVisible();
 });

@@ -7,7 +7,7 @@ from perron_controller.clock import ServerClock
 from perron_controller.journal import Journal, JournalEntry
 from perron_controller.protocol import Acknowledgement, CommandResult, UnlockCommand
 
-# An id outlives its deadline, so that a backward step of the server's clock cannot revive it.
+# An id is kept past its deadline, so that a backward step of the server's clock permits no replay.
 COMMAND_ID_RETENTION_MS = 60 * 60 * 1000
 
 

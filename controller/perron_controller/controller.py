@@ -66,7 +66,7 @@ class Controller:
                 await self._run_session()
             except* CredentialRefusedError:
                 logger.error("The server refused `credential`; enrol this controller again")
-                # A replaced controller hears of no revocation, so it must not keep its codes.
+                # A replaced controller receives no revocation, so it must not keep its codes.
                 self._door.offline_codes.replace_cache(None)
             except* (ConnectionLostError, RequestRefusedError) as errors:
                 logger.warning("Offline: %s", errors.exceptions[0])

@@ -17,7 +17,7 @@ import type { PushMessage } from '../../src/domain/platform/pushGateway';
 import type { Unsubscribe } from '../../src/domain/platform/subscription';
 import type { DeviceOptions, PermissionStatuses } from './deviceOptions';
 
-export interface TextFile {
+interface TextFile {
   name: string;
   text: string;
 }
@@ -40,7 +40,7 @@ export interface DeviceInputs {
 }
 
 /** Written by the adapters, and read by a test or the dev page. */
-export interface DeviceOutputs {
+interface DeviceOutputs {
   sharedText: string | null;
   sharedFile: TextFile | null;
   copiedText: string | null;

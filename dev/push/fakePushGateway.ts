@@ -3,7 +3,7 @@ import type {
   PushMessage,
 } from '../../src/domain/platform/pushGateway';
 
-export interface FakePushGateway extends PushGateway {
+interface FakePushGateway extends PushGateway {
   /** Logs `message` and hands it to the app, as the system does with a real push. */
   deliverMessage(message: PushMessage): void;
 }

@@ -46,7 +46,7 @@ def run_api() -> None:
         ws_per_message_deflate=False,
         timeout_graceful_shutdown=SHUTDOWN_MARGIN_SECONDS,
     )
-    # Objects created at import live forever; scanning them would lengthen every full collection.
+    # Objects created at import are never freed; scanning them lengthens every full collection.
     gc.freeze()
     drain_timeout_seconds = settings.unlock_timeout_seconds + SHUTDOWN_MARGIN_SECONDS
     DrainingServer(config, drain_timeout_seconds).run()

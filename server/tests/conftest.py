@@ -102,13 +102,13 @@ async def connect_socket(server):
     """Return a function that opens a socket for a login, on `server` unless another is given."""
     sockets = []
 
-    async def connect(login, api_server=server):
+    async def open_socket(login, api_server=server):
         socket = RecordingSocket()
         sockets.append(socket)
         await socket.connect(api_server.url, login.token)
         return socket
 
-    yield connect
+    yield open_socket
     for socket in sockets:
         await socket.disconnect()
 

@@ -18,13 +18,13 @@ def run_cli(settings, gateways, monkeypatch):
     monkeypatch.setattr(cli, "load_settings", lambda: settings)
     monkeypatch.setattr(cli, "create_gateways", lambda _settings: gateways)
 
-    async def run(*arguments):
+    async def invoke_command(*arguments):
         # A command starts its own event loop, which needs a thread without one.
         return await asyncio.to_thread(
             CliRunner().invoke, cli.app, list(map(str, arguments)), catch_exceptions=False
         )
 
-    return run
+    return invoke_command
 
 
 @pytest.fixture

@@ -6,7 +6,7 @@ import type { UploadableFile } from '../domain/platform/files';
  */
 export function buildUploadOptions(file: UploadableFile) {
   const formData = new FormData();
-  file.appendTo(formData, 'file');
+  file.appendToFormData(formData, 'file');
   // The empty Blob satisfies the generated type; only the serializer's result is sent.
   return { body: { file: new Blob() }, bodySerializer: () => formData };
 }

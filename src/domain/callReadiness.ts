@@ -10,7 +10,7 @@ const CALL_PERMISSIONS = [
   'microphone',
 ] as const;
 
-export type CallPermission = (typeof CALL_PERMISSIONS)[number];
+type CallPermission = (typeof CALL_PERMISSIONS)[number];
 
 export type ReadinessProblem =
   | CallPermission
@@ -19,7 +19,7 @@ export type ReadinessProblem =
   | 'noRelay'
   | 'notRegistered';
 
-export interface ReadinessCheck {
+interface ReadinessCheck {
   name: CallPermission | 'calls' | 'delivery';
   problem: ReadinessProblem | null;
 }

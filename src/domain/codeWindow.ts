@@ -16,7 +16,7 @@ export const WINDOW_PRESETS = [
   'tomorrow',
   'sevenDays',
 ] as const;
-export type WindowPreset = (typeof WINDOW_PRESETS)[number];
+type WindowPreset = (typeof WINDOW_PRESETS)[number];
 
 function getEndOfDay(value: WallClock): WallClock {
   return addMinutes(getStartOfDay(value), MINUTES_PER_DAY - 1);

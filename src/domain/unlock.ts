@@ -9,7 +9,7 @@ export interface UnlockRequest {
 }
 
 /** `unconfirmed` means that the request was sent and its reply was lost, so the door may have opened. */
-export type UnlockFailure = 'noResponse' | 'denied' | 'notSent' | 'unconfirmed';
+type UnlockFailure = 'noResponse' | 'denied' | 'notSent' | 'unconfirmed';
 
 export type UnlockOutcome =
   | { status: 'open'; openDurationMs: number; locksAtMs: number }

@@ -33,7 +33,7 @@ async function showBanner() {
 }
 
 describe('the alert banner', () => {
-  it('opens its alert', async () => {
+  test('opens its alert', async () => {
     await showBanner();
 
     await pressByRole('button', /Door forced open/);
@@ -43,7 +43,7 @@ describe('the alert banner', () => {
     ).toBeOnTheScreen();
   });
 
-  it('closes on request', async () => {
+  test('closes on request', async () => {
     await showBanner();
 
     await pressByRole('button', 'Close alert');
@@ -51,7 +51,7 @@ describe('the alert banner', () => {
     expect(screen.queryByText('Door forced open')).toBeNull();
   });
 
-  it('closes after its duration', async () => {
+  test('closes after its duration', async () => {
     const { platform } = await showBanner();
 
     await act(async () =>
@@ -61,7 +61,7 @@ describe('the alert banner', () => {
     expect(screen.queryByText('Door forced open')).toBeNull();
   });
 
-  it('is not raised while the app is in the background', async () => {
+  test('is not raised while the app is in the background', async () => {
     const app = await startApp();
     app.platform.appLifecycle.setForeground(false);
 

@@ -10,7 +10,7 @@ const SNAPSHOT_ROUTE = `GET ${SNAPSHOT_URL}`;
 const PHOTO_LABEL = 'Photo taken at Front lobby';
 
 describe('the alert detail', () => {
-  it('shows the kind, the entry point and the time in the building', async () => {
+  test('shows the kind, the entry point and the time in the building', async () => {
     await openAlertDetail(
       buildAnomaly({ at: '2027-01-06T16:18:00-07:00', durationSeconds: 12 }),
     );
@@ -23,7 +23,7 @@ describe('the alert detail', () => {
     expect(screen.getByText(/4:18\sp\.m\./)).toBeOnTheScreen();
   });
 
-  it('says so when the alert can no longer be read', async () => {
+  test('says so when the alert can no longer be read', async () => {
     await openAlertDetail(buildAlert(), {
       arrange: ({ server }) => server.stubError(DETAIL_ROUTE, 404, 'not_found'),
     });
@@ -46,14 +46,14 @@ describe('a snapshot', () => {
     return app;
   }
 
-  it("is downloaded with the session's token", async () => {
+  test("is downloaded with the session's token", async () => {
     const { server } = await openSnapshot();
 
     const [request] = server.getRequests(SNAPSHOT_ROUTE);
     expect(request.headers.authorization).toBe('Bearer access-1');
   });
 
-  it('is not written to the offline cache', async () => {
+  test('is not written to the offline cache', async () => {
     const { container, platform } = await openSnapshot();
 
     container.queryClient.setQueryData(['marker'], 'later-write');
@@ -66,7 +66,7 @@ describe('a snapshot', () => {
     expect(cacheJson).not.toContain('data:image');
   });
 
-  it('is removed from memory at sign-out', async () => {
+  test('is removed from memory at sign-out', async () => {
     const { container } = await openSnapshot();
     const { queryKey } = container.alerts.getSnapshotQuery(SNAPSHOT_URL);
 
@@ -75,7 +75,7 @@ describe('a snapshot', () => {
     expect(container.queryClient.getQueryData(queryKey)).toBeUndefined();
   });
 
-  it('can be loaded again after a failed download', async () => {
+  test('can be loaded again after a failed download', async () => {
     const { server } = await openAlertDetail(
       buildAnomaly({ snapshotUrl: SNAPSHOT_URL }),
     );
@@ -91,7 +91,7 @@ describe('a snapshot', () => {
 describe('a review', () => {
   const me = buildManagerProfile();
 
-  it.each([
+  test.each([
     ['Acknowledge', 'Acknowledged by Nadia'],
     ['Dismiss', 'Dismissed by Nadia'],
   ])('by "%s" replaces the actions with its result', async (action, result) => {
@@ -110,7 +110,7 @@ describe('a review', () => {
     expect(screen.queryByRole('button', { name: action })).toBeNull();
   });
 
-  it('shows a failure and keeps the actions', async () => {
+  test('shows a failure and keeps the actions', async () => {
     const { server } = await openAlertDetail(buildAnomaly(), { me });
     server.stubError(REVIEW_ROUTE, 503, 'service_unavailable');
 
@@ -120,7 +120,7 @@ describe('a review', () => {
     expect(screen.getByRole('button', { name: 'Acknowledge' })).toBeEnabled();
   });
 
-  it('is disabled while offline', async () => {
+  test('is disabled while offline', async () => {
     const { server } = await openAlertDetail(buildAnomaly(), { me });
 
     server.setReachable(false);
@@ -129,13 +129,13 @@ describe('a review', () => {
     expect(screen.getByRole('button', { name: 'Acknowledge' })).toBeDisabled();
   });
 
-  it('is not offered to a resident', async () => {
+  test('is not offered to a resident', async () => {
     await openAlertDetail(buildAnomaly());
 
     expect(screen.queryByRole('button', { name: 'Acknowledge' })).toBeNull();
   });
 
-  it('is not offered for an arrival', async () => {
+  test('is not offered for an arrival', async () => {
     await openAlertDetail(buildAlert(), { me });
 
     expect(screen.queryByRole('button', { name: 'Acknowledge' })).toBeNull();

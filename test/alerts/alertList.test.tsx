@@ -19,13 +19,13 @@ import {
 const READ_MARKER_ROUTE = 'PUT /buildings/:id/alert-read-marker';
 
 describe('the alert list', () => {
-  it('says "No alerts" when there are none', async () => {
+  test('says "No alerts" when there are none', async () => {
     await openAlertList([]);
 
     expect(await screen.findByText('No alerts')).toBeOnTheScreen();
   });
 
-  it('names an arrival after the code that was used', async () => {
+  test('names an arrival after the code that was used', async () => {
     await openAlertList([
       buildAlert({ callState: null, codeLabel: 'Grocery delivery' }),
     ]);
@@ -35,7 +35,7 @@ describe('the alert list', () => {
     ).toBeOnTheScreen();
   });
 
-  it('shows a new alert without a refresh', async () => {
+  test('shows a new alert without a refresh', async () => {
     const { server } = await openAlertList([]);
     await screen.findByText('No alerts');
     const alert = buildAnomaly();
@@ -46,7 +46,7 @@ describe('the alert list', () => {
     expect(await screen.findByText('Door forced open')).toBeOnTheScreen();
   });
 
-  it('rewords a ringing call once it is missed', async () => {
+  test('rewords a ringing call once it is missed', async () => {
     const alert = buildAlert({ callState: 'ringing' });
     const { server } = await openAlertList([alert]);
     await screen.findByText('Visitor calling');
@@ -57,7 +57,7 @@ describe('the alert list', () => {
     expect(await screen.findByText('Missed call')).toBeOnTheScreen();
   });
 
-  it.each([
+  test.each([
     ['Arrivals', { type: 'arrival' }],
     ['Unusual activity', { type: 'anomaly' }],
     ['To review', { needsReview: 'true' }],
@@ -73,14 +73,14 @@ describe('the alert list', () => {
     );
   });
 
-  it('offers a resident no review filter', async () => {
+  test('offers a resident no review filter', async () => {
     await openAlertList([]);
     await screen.findByText('No alerts');
 
     expect(screen.queryByRole('radio', { name: 'To review' })).toBeNull();
   });
 
-  it('loads the next page at the end of the list', async () => {
+  test('loads the next page at the end of the list', async () => {
     const firstPage = { items: [buildAlert()], nextCursor: 'page-2' };
     const secondPage = { items: [buildAnomaly()], nextCursor: null };
 
@@ -94,7 +94,7 @@ describe('the alert list', () => {
     expect(await screen.findByText('Door forced open')).toBeOnTheScreen();
   });
 
-  it('loads again on request after a failure', async () => {
+  test('loads again on request after a failure', async () => {
     const { server } = await openAlertList([], {
       arrange: app => app.server.stubError(LIST_ROUTE, 500, 'internal_error'),
     });
@@ -106,7 +106,7 @@ describe('the alert list', () => {
     expect(await screen.findByText('Missed call')).toBeOnTheScreen();
   });
 
-  it('opens on a cold start with no network, even if it was never opened before', async () => {
+  test('opens on a cold start with no network, even if it was never opened before', async () => {
     const alert = buildAlert();
     const app = await renderWithAlerts([alert]);
     await waitUntilCached(app, alert.id);
@@ -121,7 +121,7 @@ describe('the alert list', () => {
 });
 
 describe('unread alerts', () => {
-  it('are counted on the tab, and stay unread while another tab is open', async () => {
+  test('are counted on the tab, and stay unread while another tab is open', async () => {
     const { server } = await renderWithAlerts([]);
     await screen.findByRole('tab', { name: 'Alerts' });
 
@@ -134,7 +134,7 @@ describe('unread alerts', () => {
     expect(server.getRequests(READ_MARKER_ROUTE)).toEqual([]);
   });
 
-  it('are marked read when the list opens', async () => {
+  test('are marked read when the list opens', async () => {
     const summary = buildAlertSummary({ unreadCount: 1 });
 
     const { server } = await openAlertList([buildAlert()], {
@@ -146,7 +146,7 @@ describe('unread alerts', () => {
     );
   });
 
-  it('stay unread while the open list is in the background', async () => {
+  test('stay unread while the open list is in the background', async () => {
     const { platform, server } = await openAlertList([]);
     await screen.findByText('No alerts');
     await act(async () => platform.appLifecycle.setForeground(false));

@@ -5,9 +5,9 @@ import type {
 } from '../../src/domain/api';
 
 export const BUILDING_ID = '00000000-0000-4000-8000-0000000000b1';
-export const USER_ID = '00000000-0000-4000-8000-0000000000a1';
-export const SESSION_ID = '00000000-0000-4000-8000-0000000000c1';
-export const UNIT_ID = '00000000-0000-4000-8000-0000000000d1';
+const USER_ID = '00000000-0000-4000-8000-0000000000a1';
+const SESSION_ID = '00000000-0000-4000-8000-0000000000c1';
+const UNIT_ID = '00000000-0000-4000-8000-0000000000d1';
 export const TOKENS = { accessToken: 'access-1', refreshToken: 'refresh-1' };
 
 export function buildBuildingAccess(

@@ -5,7 +5,8 @@ import type { VideoViewProps } from '../../src/domain/platform/videoView';
 
 const SNAPSHOT: UploadableFile = {
   name: 'snapshot.jpg',
-  appendTo: (formData, fieldName) => formData.append(fieldName, 'snapshot'),
+  appendToFormData: (formData, fieldName) =>
+    formData.append(fieldName, 'snapshot'),
 };
 
 export function FakeVideoView({

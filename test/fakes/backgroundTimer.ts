@@ -2,31 +2,31 @@ import { registerCleanup } from '../support/cleanup';
 
 /** Runs on real time; `advanceTime` fires early the timeouts that would be due by then. */
 export function createFakeBackgroundTimer() {
-  const timeouts = new Set<{ dueAtMs: number; fire(): void }>();
+  const timeouts = new Set<{ dueAtMs: number; runHandler(): void }>();
 
   return {
     startTimeout(handler: () => void, delayMs: number) {
-      const timeout = { dueAtMs: Date.now() + delayMs, fire };
-      const timeoutId = setTimeout(fire, delayMs);
+      const timeout = { dueAtMs: Date.now() + delayMs, runHandler };
+      const timeoutId = setTimeout(runHandler, delayMs);
 
-      function cancel() {
+      function cancelTimeout() {
         clearTimeout(timeoutId);
         timeouts.delete(timeout);
       }
-      function fire() {
-        cancel();
+      function runHandler() {
+        cancelTimeout();
         handler();
       }
 
       timeouts.add(timeout);
-      registerCleanup(cancel);
-      return cancel;
+      registerCleanup(cancelTimeout);
+      return cancelTimeout;
     },
     advanceTime(durationMs: number) {
       for (const timeout of [...timeouts]) {
         timeout.dueAtMs -= durationMs;
         if (timeouts.has(timeout) && timeout.dueAtMs <= Date.now()) {
-          timeout.fire();
+          timeout.runHandler();
         }
       }
     },

@@ -14,7 +14,7 @@ async function previewFile(plan: ImportPlan) {
   server.stub(IMPORT_ROUTE, plan);
   platform.documentPicker.pickCsvFile.mockResolvedValue({
     name: 'residents.csv',
-    appendTo: (formData: FormData, fieldName: string) =>
+    appendToFormData: (formData: FormData, fieldName: string) =>
       formData.append(fieldName, FILE_CONTENT),
   });
   await pressButton('Import residents');

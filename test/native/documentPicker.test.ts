@@ -25,7 +25,7 @@ test('the cached copy is uploaded under the name of the picked file', async () =
   const append = jest.spyOn(formData, 'append');
 
   const file = await createNativeDocumentPicker().pickCsvFile();
-  file?.appendTo(formData, 'file');
+  file?.appendToFormData(formData, 'file');
 
   expect(append).toHaveBeenCalledWith('file', {
     uri: CACHED_URI,

@@ -49,7 +49,8 @@ export function createBrowserDocumentPicker(): DocumentPicker {
       }
       return {
         name: file.name,
-        appendTo: (formData, fieldName) => formData.append(fieldName, file),
+        appendToFormData: (formData, fieldName) =>
+          formData.append(fieldName, file),
       };
     },
   };

@@ -12,7 +12,7 @@ async function captureSnapshot(
   const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality: 0.8 });
   return {
     name: SNAPSHOT_NAME,
-    appendTo: (formData, fieldName) =>
+    appendToFormData: (formData, fieldName) =>
       formData.append(fieldName, blob, SNAPSHOT_NAME),
   };
 }

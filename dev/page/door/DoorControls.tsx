@@ -97,7 +97,7 @@ export function DoorControls({ client, door }: DoorControlsProps) {
         icon="directions_walk"
         hint="Cross the open doorway. The fifth time, or a garage's second, raises an alert."
         isDisabled={!door.isDoorOpen}
-        onPress={() => runAction(() => client.passThrough(entryPointId))}
+        onPress={() => runAction(() => client.simulatePassage(entryPointId))}
       />
       <DoorButton
         label="Stand here"

@@ -63,7 +63,7 @@ export function createDoorSimulatorClient(baseUrl: string) {
       requestState('PATCH', `/${entryPointId}`, conditions),
     pressExit: (entryPointId: string) =>
       requestState('POST', `/${entryPointId}/exit-presses`),
-    passThrough: (entryPointId: string) =>
+    simulatePassage: (entryPointId: string) =>
       requestState('POST', `/${entryPointId}/passages`),
     typeCode: (entryPointId: string, code: string) =>
       requestState('POST', `/${entryPointId}/code-entries`, { code }),

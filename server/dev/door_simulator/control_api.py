@@ -143,7 +143,7 @@ async def press_exit(simulator: SimulatorDependency, entry_point_id: UUID) -> Do
 
 
 @router.post("/{entry_point_id}/passages")
-async def pass_through(simulator: SimulatorDependency, entry_point_id: UUID) -> DoorState:
+async def simulate_passage(simulator: SimulatorDependency, entry_point_id: UUID) -> DoorState:
     await simulator.get_door(entry_point_id).wiring.pulse_sensor("passage")
     return simulator.read_state(entry_point_id)
 

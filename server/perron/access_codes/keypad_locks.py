@@ -39,7 +39,7 @@ async def clear_keypad_lock(transaction: Transaction, entry_point: EntryPoint) -
 
 
 async def get_keypad_state_for_update(session: AsyncSession, entry_point_id: UUID) -> KeypadState:
-    """Take the row lock that stops simultaneous guesses from outrunning the failure count."""
+    """Take the row lock that stops simultaneous guesses from exceeding the failure limit."""
     await session.exec(
         insert(KeypadState)
         .values(entry_point_id=entry_point_id, failure_times=[])

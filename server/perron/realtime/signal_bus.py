@@ -1,4 +1,4 @@
-"""The Redis subscription through which an API process hears the other processes."""
+"""The Redis subscription through which an API process receives messages from the others."""
 
 import asyncio
 import json

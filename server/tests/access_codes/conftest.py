@@ -21,9 +21,9 @@ async def controller(factory, connect_socket, entry_point):
 
 @pytest.fixture
 def stub_generated_digits(monkeypatch):
-    def stub(*values):
+    def stub_digits(*values):
         monkeypatch.setattr(
             "perron.access_codes.creation.generate_six_digit_code", iter(values).__next__
         )
 
-    return stub
+    return stub_digits

@@ -5,7 +5,7 @@ from perron.models.unlock_event import UnlockEvent, UnlockMethod, UnlockResult
 
 @pytest.fixture
 def insert_event(factory, clock, entry_point):
-    async def insert(**values):
+    async def insert_log_row(**values):
         defaults = {
             "building_id": entry_point.building_id,
             "entry_point_id": entry_point.id,
@@ -18,4 +18,4 @@ def insert_event(factory, clock, entry_point):
         }
         return await factory.insert_row(UnlockEvent(**defaults | values))
 
-    return insert
+    return insert_log_row

@@ -45,11 +45,11 @@ def call_route(client, factory):
     return send_request
 
 
-async def find_admitted_roles(expected_roles, arrange, is_admitted):
+async def find_admitted_roles(expected_roles, create_scenario, is_admitted):
     """Try every role. An admitted call can change data, so each expected one gets new data."""
     other_roles = set(Role) - expected_roles
-    scenarios = dict.fromkeys(other_roles, await arrange(other_roles))
-    scenarios |= {role: await arrange({role}) for role in expected_roles}
+    scenarios = dict.fromkeys(other_roles, await create_scenario(other_roles))
+    scenarios |= {role: await create_scenario({role}) for role in expected_roles}
     return {role for role, scenario in scenarios.items() if await is_admitted(scenario, role)}
 
 
@@ -88,7 +88,7 @@ async def test_resource_is_not_found_through_another_building(arrange_scenario, 
 
 @pytest.mark.parametrize("name", EVENT_ROLES)
 async def test_socket_event_admits_only_its_roles(arrange_scenario, name):
-    async def arrange(roles):
+    async def create_scenario(roles):
         scenario = await arrange_scenario(roles | {Role.RESIDENT})
         if name == "call:end":
             payload = build_payload(scenario, "call:answer")
@@ -103,6 +103,6 @@ async def test_socket_event_admits_only_its_roles(arrange_scenario, name):
         assert reply["ok"] or reply["error"]["code"] in REFUSAL_CODES, (role, reply)
         return reply["ok"]
 
-    roles = await find_admitted_roles(EVENT_ROLES[name], arrange, is_admitted)
+    roles = await find_admitted_roles(EVENT_ROLES[name], create_scenario, is_admitted)
 
     assert roles == EVENT_ROLES[name]

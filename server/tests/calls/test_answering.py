@@ -69,10 +69,10 @@ async def test_an_answer_at_61_seconds_is_refused(factory, clock, ringing_call, 
 async def test_a_member_of_another_building_cannot_join(
     factory, connect_socket, ringing_call, event_name, fields
 ):
-    outsider = await factory.create_resident(await factory.create_building())
-    outsider_socket = await connect_socket(outsider)
+    non_member = await factory.create_resident(await factory.create_building())
+    non_member_socket = await connect_socket(non_member)
 
-    reply = await outsider_socket.send_event(event_name, ringing_call | fields)
+    reply = await non_member_socket.send_event(event_name, ringing_call | fields)
 
     assert reply["error"]["code"] == "not_found"
     assert (await load_call_row(factory, ringing_call)).state == CallState.RINGING

@@ -73,9 +73,9 @@ async def test_a_unit_without_an_active_resident_cannot_be_called(factory, kiosk
 
 
 async def test_a_unit_of_another_building_cannot_be_called(factory, kiosk_socket):
-    outsider = await factory.create_resident(await factory.create_building())
+    non_member = await factory.create_resident(await factory.create_building())
 
-    reply = await kiosk_socket.send_event("call:start", build_start_request(outsider.unit))
+    reply = await kiosk_socket.send_event("call:start", build_start_request(non_member.unit))
 
     assert reply["error"]["code"] == "not_found"
     assert await factory.list_rows(Call) == []

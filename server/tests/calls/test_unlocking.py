@@ -74,9 +74,9 @@ async def test_an_unlock_after_the_time_limit_is_denied(
 async def test_a_member_of_another_building_cannot_unlock(
     factory, connect_socket, connected_call, controller, send_unlock
 ):
-    outsider = await factory.create_resident(await factory.create_building())
+    non_member = await factory.create_resident(await factory.create_building())
 
-    reply = await send_unlock(await connect_socket(outsider), connected_call)
+    reply = await send_unlock(await connect_socket(non_member), connected_call)
 
     assert reply["error"]["code"] == "not_found"
     assert controller.commands == []

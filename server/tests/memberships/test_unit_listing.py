@@ -8,12 +8,12 @@ async def get_directory_name(console, unit_label):
 
 @pytest.fixture
 def create_resident_id(factory, building):
-    async def create(**unit_values):
+    async def create_membership(**unit_values):
         unit = await factory.create_unit(building, label="307", **unit_values)
         login = await factory.create_resident(building, unit, display_name="Maya Chen")
         return login.membership.id
 
-    return create
+    return create_membership
 
 
 async def test_a_new_tenant_replaces_the_name_of_the_removed_one(console, create_resident_id):

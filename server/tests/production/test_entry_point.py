@@ -99,13 +99,13 @@ async def test_internal_page_is_not_public(client, path):
 
 
 async def test_address_rate_limit_uses_the_address_that_the_proxy_appended(client):
-    async def verify_from(forwarded_for):
+    async def submit_sign_in_code(forwarded_for):
         body = {"email": "a@example.com", "code": "000000", "deviceName": "A", "platform": "ios"}
         headers = {"X-Forwarded-For": forwarded_for}
         return (await client.post("/auth/verify", json=body, headers=headers)).status_code
 
     for index in range(60):
-        await verify_from(f"198.51.100.{index}, 203.0.113.1")
+        await submit_sign_in_code(f"198.51.100.{index}, 203.0.113.1")
 
-    assert await verify_from("203.0.113.1") == 429
-    assert await verify_from("203.0.113.2") == 422
+    assert await submit_sign_in_code("203.0.113.1") == 429
+    assert await submit_sign_in_code("203.0.113.2") == 422

@@ -97,13 +97,15 @@ async def test_entry_point_without_a_controller_fails(phone, clock, entry_point,
 async def test_member_of_another_building_cannot_unlock(
     controller, clock, entry_point, factory, connect_socket
 ):
-    outsider = await connect_socket(await factory.create_resident(await factory.create_building()))
+    non_member = await connect_socket(
+        await factory.create_resident(await factory.create_building())
+    )
 
-    reply = await outsider.send_event("unlock", build_unlock_payload(clock, entry_point))
+    reply = await non_member.send_event("unlock", build_unlock_payload(clock, entry_point))
 
     assert reply["error"]["code"] == "not_found"
     assert await list_outcomes(factory) == [("denied", "not_a_member")]
-    assert (controller.commands, outsider.events) == ([], [])
+    assert (controller.commands, non_member.events) == ([], [])
 
 
 async def test_removed_resident_cannot_unlock_on_an_open_socket(

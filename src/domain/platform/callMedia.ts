@@ -39,7 +39,7 @@ export interface Transceiver {
   readonly receiver: { readonly track: MediaTrack | null };
 }
 
-export type PeerConnectionState =
+type PeerConnectionState =
   | 'new'
   | 'connecting'
   | 'connected'

@@ -25,7 +25,7 @@ export interface BackgroundTimer {
   startTimeout(handler: () => void, delayMs: number): Unsubscribe;
 }
 
-export type HapticPattern = 'selection' | 'success' | 'error';
+type HapticPattern = 'selection' | 'success' | 'error';
 
 export interface Haptics {
   playPattern(pattern: HapticPattern): void;

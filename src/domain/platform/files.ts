@@ -1,7 +1,7 @@
 /** A file on the device that can be sent as one part of a multipart request. */
 export interface UploadableFile {
   name: string;
-  appendTo(formData: FormData, fieldName: string): void;
+  appendToFormData(formData: FormData, fieldName: string): void;
 }
 
 export interface DocumentPicker {
@@ -9,7 +9,7 @@ export interface DocumentPicker {
   pickCsvFile(): Promise<UploadableFile | null>;
 }
 
-export interface SharedFile {
+interface SharedFile {
   name: string;
   mimeType: string;
   content: ArrayBuffer;

@@ -7,7 +7,7 @@ export interface PushMessage {
 }
 
 /** The tokens to which the server addresses this device's pushes. */
-export interface PushTokens {
+interface PushTokens {
   token: string;
   /** PushKit token. It is null wherever the system has no push service for calls. */
   voipToken: string | null;

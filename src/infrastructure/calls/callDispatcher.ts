@@ -131,7 +131,7 @@ export class CallDispatcher {
         }
       },
     });
-    // A phone in a pocket shows no video, and must not take one of the kiosk's previews.
+    // An app in the background shows no video, and must not take one of the kiosk's previews.
     if (platform.appLifecycle.isForeground()) {
       this.activeCall.media.startPreview();
     }

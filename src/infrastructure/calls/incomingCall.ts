@@ -129,7 +129,7 @@ export class IncomingCall {
 
   private startConversation(remainingMs: number) {
     if (this.state.phase === 'ended') {
-      // The call was granted after this phone gave up on it, and would leave the visitor waiting.
+      // The call was granted after it ended on this phone, and would leave the visitor waiting.
       this.endCall('hung_up');
       return;
     }

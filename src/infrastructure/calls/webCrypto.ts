@@ -4,14 +4,14 @@ export interface Key {
   readonly extractable: boolean;
 }
 
-export interface KeyPair {
+interface KeyPair {
   publicKey: Key;
   privateKey: Key;
 }
 
-export type KeyUsage = 'sign' | 'verify' | 'deriveBits' | 'encrypt' | 'decrypt';
+type KeyUsage = 'sign' | 'verify' | 'deriveBits' | 'encrypt' | 'decrypt';
 
-export interface CurveAlgorithm {
+interface CurveAlgorithm {
   name: 'ECDH' | 'ECDSA';
   namedCurve: 'P-256';
 }

@@ -30,7 +30,7 @@ export function NativeVideoView({
     const uri = path.startsWith('file://') ? path : `file://${path}`;
     return {
       name: SNAPSHOT_NAME,
-      appendTo: (formData, fieldName) =>
+      appendToFormData: (formData, fieldName) =>
         formData.append(fieldName, {
           uri,
           name: SNAPSHOT_NAME,

@@ -32,7 +32,7 @@ export function createNativeDocumentPicker(): DocumentPicker {
         const uri = await copyToCache(pickedFile.uri);
         return {
           name,
-          appendTo: (formData, fieldName) =>
+          appendToFormData: (formData, fieldName) =>
             formData.append(fieldName, { uri, name, type: 'text/csv' }),
         };
       } catch (error) {

@@ -20,7 +20,7 @@ export const ANDROID_DEFAULTS = {
   pressAction: { id: 'default', launchActivity: 'default' },
 } satisfies NotificationAndroid;
 
-export interface NotificationPress {
+interface NotificationPress {
   actionId: string;
   data: Record<string, unknown>;
 }

@@ -9,7 +9,7 @@ type GradientGeometry =
   | { type: 'linear'; endX: string; endY: string }
   | { type: 'radial'; centerX: string; centerY: string; radius: string };
 
-export interface Gradient {
+interface Gradient {
   geometry: GradientGeometry;
   start: GradientStop;
   end: GradientStop;

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import type { SignOutReason } from '../../domain/signOutReason';
 
-export interface SessionState {
+interface SessionState {
   status: 'restoring' | 'signedOut' | 'signedIn';
   /** Why the server ended the last session. Null after the user's own sign-out. */
   signOutReason: SignOutReason | null;

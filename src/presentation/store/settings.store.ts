@@ -2,7 +2,7 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 import { createStore } from 'zustand/vanilla';
 import type { KeyValueStorage } from '../../domain/platform/storage';
 
-export interface SettingsState {
+interface SettingsState {
   language: 'system' | 'en' | 'fr';
   theme: 'system' | 'light' | 'dark';
   selectedBuildingId: string | null;

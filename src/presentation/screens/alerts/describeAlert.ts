@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import type { AlertRead, AlertSeverity, CallState } from '../../../domain/api';
 import type { IconName, Tone } from '../../constants';
 
-const ALERT_ICONS = {
+const ICONS_BY_ALERT_KIND = {
   code_used: 'pin',
   call_ringing: 'videocam',
   call_answered: 'videocam',
@@ -17,7 +17,7 @@ const ALERT_ICONS = {
   kiosk_offline: 'mobile-off',
 } satisfies Record<string, IconName>;
 
-type AlertKind = keyof typeof ALERT_ICONS;
+type AlertKind = keyof typeof ICONS_BY_ALERT_KIND;
 
 const CALL_KINDS: Record<CallState, AlertKind> = {
   ringing: 'call_ringing',
@@ -42,7 +42,7 @@ export function describeAlert(alert: AlertRead, t: TFunction) {
   return {
     title: t(`alerts.kinds.${kind}.title`, { label: alert.codeLabel }),
     description: t(`alerts.kinds.${kind}.description`),
-    icon: ALERT_ICONS[kind],
+    icon: ICONS_BY_ALERT_KIND[kind],
     tone: kind === 'code_used' ? 'success' : SEVERITY_TONES[alert.severity],
   };
 }

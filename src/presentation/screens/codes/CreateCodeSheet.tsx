@@ -67,7 +67,7 @@ export function CreateCodeSheet({ isVisible, onClose }: CreateCodeSheetProps) {
         )
       }
       hasUnsavedInput={hasTypedLabel}
-      // A stray tap must not close the only view of the digits.
+      // An accidental tap must not close the only view of the digits.
       isDismissible={!creation.isPending && !creation.data}
       onClose={closeSheet}
     >

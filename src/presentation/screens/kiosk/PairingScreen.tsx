@@ -21,7 +21,7 @@ export function PairingScreen() {
     isWaiting ? pairing.expiresAtMs : null,
     () => performance.now(),
   );
-  // An offline tablet never hears from the server that its code has expired.
+  // An offline tablet receives no reply saying that its code has expired.
   const status =
     isWaiting && remainingSeconds === 0 ? 'expired' : pairing.status;
   useBackButton(kiosk.cancelSetup);

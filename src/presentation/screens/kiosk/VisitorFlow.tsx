@@ -60,13 +60,13 @@ export function VisitorFlow({
   // Unhandled, Android's Back button would close the app.
   useBackButton(() => setRoute(IDLE_ROUTE));
 
-  function navigate(nextRoute: KioskRoute) {
+  function openRoute(nextRoute: KioskRoute) {
     recordActivity();
     setRoute(nextRoute);
   }
 
   function endVisit() {
-    navigate(IDLE_ROUTE);
+    openRoute(IDLE_ROUTE);
     void kiosk.i18n.changeLanguage(configuration.language);
   }
 
@@ -76,7 +76,7 @@ export function VisitorFlow({
   }
 
   function renderScreen() {
-    const screenProps = { configuration, onNavigate: navigate };
+    const screenProps = { configuration, onNavigate: openRoute };
     switch (route.name) {
       case 'idle':
         return <IdleScreen {...screenProps} isUnavailable={isUnavailable} />;
@@ -86,7 +86,7 @@ export function VisitorFlow({
         return (
           <DirectoryScreen
             index={directory.data}
-            onNavigate={navigate}
+            onNavigate={openRoute}
             onInput={recordActivity}
           />
         );
@@ -102,8 +102,8 @@ export function VisitorFlow({
             store={kiosk.callStore}
             unitId={route.row.entry.unitId}
             title={getRowTitle(t, route.row)}
-            onClose={() => navigate(IDLE_ROUTE)}
-            onEnterCode={() => navigate({ name: 'keypad' })}
+            onClose={() => openRoute(IDLE_ROUTE)}
+            onEnterCode={() => openRoute({ name: 'keypad' })}
           />
         );
     }

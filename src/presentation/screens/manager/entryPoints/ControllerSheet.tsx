@@ -36,7 +36,7 @@ export function ControllerSheet({ entryPoint, onClose }: ControllerSheetProps) {
           ? t('manager.controller.replaceTitle')
           : t('manager.controller.connectTitle')
       }
-      // The credential is shown once, so a stray touch must not close the sheet.
+      // The credential is shown once, so an accidental tap must not close the sheet.
       isDismissible={enrolment.isIdle || enrolment.isError}
       onClose={closeSheet}
     >
