@@ -27,7 +27,7 @@ PROBLEM_TEMPLATES = {
     ImportProblemKind.DIRECTORY_NAME_CONFLICT: (
         "directory name {value!r} differs from that of an earlier row of the same unit"
     ),
-    ImportProblemKind.STRAY_TEXT: (
+    ImportProblemKind.UNEXPECTED_TEXT: (
         "{value!r} does not look like a unit; delete the row, or add a name or an email"
     ),
     ImportProblemKind.EXTRA_CELL: (

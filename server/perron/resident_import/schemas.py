@@ -34,7 +34,7 @@ class ImportProblemKind(StrEnum):
     DIRECTORY_NAME_INVALID = "directory_name_invalid"
     DIRECTORY_NAME_CONFLICT = "directory_name_conflict"
     EXTRA_CELL = "extra_cell"
-    STRAY_TEXT = "stray_text"
+    UNEXPECTED_TEXT = "unexpected_text"
 
 
 class ImportProblem(WireModel):

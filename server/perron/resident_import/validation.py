@@ -47,7 +47,7 @@ def _find_layout_problem(row: RawRow) -> ImportProblem | None:
     # A note or a total below the table would otherwise become a unit.
     label = row.cells.get(Column.UNIT_LABEL)
     if label and len(row.cells) == 1 and not UNIT_NUMBER_PATTERN.fullmatch(label):
-        return _build_problem(row.row_number, ImportProblemKind.STRAY_TEXT, label)
+        return _build_problem(row.row_number, ImportProblemKind.UNEXPECTED_TEXT, label)
     return None
 
 

@@ -91,8 +91,8 @@ def test_an_unusable_file_is_refused_with_its_cause(content, expected_code):
         ("1,Maya,maya@,", "email_invalid", "maya@"),
         (f"1,Maya,maya@example.com,{'x' * 61}", "directory_name_invalid", "x" * 61),
         ("1,Maya,maya@example.com,Chen, M.", "extra_cell", "M."),
-        ("```", "stray_text", "```"),
-        ("Total: 6,,,", "stray_text", "Total: 6"),
+        ("```", "unexpected_text", "```"),
+        ("Total: 6,,,", "unexpected_text", "Total: 6"),
     ],
 )
 def test_an_invalid_cell_is_reported_with_its_value(row, expected_kind, expected_value):
