@@ -1,7 +1,7 @@
 import { Text, type TextProps } from 'react-native';
 import {
   getMaxFontScale,
-  TEXT_STYLES,
+  TEXT_VARIANTS,
   type ColorName,
   type TextVariant,
 } from '../constants';
@@ -28,7 +28,7 @@ export function AppText({
       lineBreakStrategyIOS="standard"
       textBreakStrategy={align === 'center' ? 'balanced' : 'highQuality'}
       style={[
-        TEXT_STYLES[variant],
+        TEXT_VARIANTS[variant],
         { color: colors[color], textAlign: align },
         style,
       ]}

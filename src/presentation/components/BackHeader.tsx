@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { MAX_BAR_FONT_SCALE, SPACING, TOUCH_TARGET } from '../constants';
+import { MAX_BAR_FONT_SCALE, SPACING, MIN_TOUCH_SIZE } from '../constants';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -44,5 +44,5 @@ const styles = StyleSheet.create({
     padding: SPACING.sm,
   },
   title: { flex: 1 },
-  action: { minWidth: TOUCH_TARGET.phone },
+  action: { minWidth: MIN_TOUCH_SIZE.phone },
 });

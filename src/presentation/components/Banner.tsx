@@ -7,10 +7,10 @@ import {
 } from 'react-native';
 import {
   MAX_INLINE_FONT_SCALE,
-  RADIUS,
+  CORNER_RADIUS,
   SPACING,
   TONE_COLORS,
-  TOUCH_TARGET,
+  MIN_TOUCH_SIZE,
   type IconName,
   type Tone,
 } from '../constants';
@@ -99,7 +99,7 @@ export function Banner({
 }
 
 const styles = StyleSheet.create({
-  banner: { paddingHorizontal: 14, borderRadius: RADIUS.control },
+  banner: { paddingHorizontal: 14, borderRadius: CORNER_RADIUS.control },
   inlineBanner: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   content: {
     flexGrow: 1,
@@ -111,8 +111,8 @@ const styles = StyleSheet.create({
   },
   text: { flex: 1 },
   action: {
-    minHeight: TOUCH_TARGET.phone,
-    minWidth: TOUCH_TARGET.phone,
+    minHeight: MIN_TOUCH_SIZE.phone,
+    minWidth: MIN_TOUCH_SIZE.phone,
     justifyContent: 'center',
   },
   inlineAction: { maxWidth: '35%' },

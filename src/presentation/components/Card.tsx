@@ -1,5 +1,5 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { RADIUS, SPACING, type ThemeColors } from '../constants';
+import { CORNER_RADIUS, SPACING, type ThemeColors } from '../constants';
 import { useThemedStyles } from '../hooks/useThemedStyles';
 
 export function Card({ style, ...viewProps }: ViewProps) {
@@ -11,7 +11,7 @@ const createStyles = (colors: ThemeColors) =>
   StyleSheet.create({
     card: {
       padding: SPACING.lg,
-      borderRadius: RADIUS.card,
+      borderRadius: CORNER_RADIUS.card,
       backgroundColor: colors.surface,
       boxShadow: `0 1px 2px ${colors.shadow}`,
     },

@@ -4,7 +4,7 @@ import {
   type RenderCellOptions,
 } from 'react-native-confirmation-code-field';
 import { DIGIT_CODE_LENGTH, normalizeDigitCode } from '../../domain/digitCode';
-import { RADIUS, SPACING, type ThemeColors } from '../constants';
+import { CORNER_RADIUS, SPACING, type ThemeColors } from '../constants';
 import { useThemedStyles } from '../hooks/useThemedStyles';
 import { AppText } from './AppText';
 import { useInputComponent, type InputProps } from './useInputComponent';
@@ -90,10 +90,10 @@ const createStyles = (colors: ThemeColors) =>
       justifyContent: 'center',
       borderWidth: 1,
       borderColor: colors.borderStrong,
-      borderRadius: RADIUS.control,
+      borderRadius: CORNER_RADIUS.control,
       backgroundColor: colors.surface,
     },
-    largeCell: { minHeight: 92, borderRadius: RADIUS.card },
+    largeCell: { minHeight: 92, borderRadius: CORNER_RADIUS.card },
     activeCell: {
       borderColor: colors.primary,
       boxShadow: `inset 0 0 0 1px ${colors.primary}`,
@@ -106,7 +106,7 @@ const createStyles = (colors: ThemeColors) =>
     mask: {
       width: 14,
       height: 14,
-      borderRadius: RADIUS.full,
+      borderRadius: CORNER_RADIUS.full,
       backgroundColor: colors.text,
     },
     largeMask: { width: 22, height: 22 },

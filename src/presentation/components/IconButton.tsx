@@ -1,5 +1,10 @@
 import { StyleSheet } from 'react-native';
-import { ICON_SIZE, RADIUS, TOUCH_TARGET, type IconName } from '../constants';
+import {
+  ICON_SIZE,
+  CORNER_RADIUS,
+  MIN_TOUCH_SIZE,
+  type IconName,
+} from '../constants';
 import { useTheme } from '../providers/ThemeProvider';
 import { getButtonColors, type ButtonVariant } from './Button';
 import { Icon } from './Icon';
@@ -21,14 +26,14 @@ export function IconButton({
   label,
   variant = 'plain',
   shape = 'circle',
-  size = TOUCH_TARGET.phone,
+  size = MIN_TOUCH_SIZE.phone,
   isDisabled = false,
   style,
   ...touchableProps
 }: IconButtonProps) {
   const { colors } = useTheme();
   const { foreground, background } = getButtonColors(variant, isDisabled);
-  const iconSize = size >= TOUCH_TARGET.kiosk ? ICON_SIZE.lg : ICON_SIZE.md;
+  const iconSize = size >= MIN_TOUCH_SIZE.kiosk ? ICON_SIZE.lg : ICON_SIZE.md;
 
   return (
     <Touchable
@@ -49,6 +54,6 @@ export function IconButton({
 
 const styles = StyleSheet.create({
   button: { alignItems: 'center', justifyContent: 'center' },
-  circle: { borderRadius: RADIUS.full },
-  square: { borderRadius: RADIUS.control },
+  circle: { borderRadius: CORNER_RADIUS.full },
+  square: { borderRadius: CORNER_RADIUS.control },
 });

@@ -1,5 +1,10 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { RADIUS, TONE_COLORS, type IconName, type Tone } from '../constants';
+import {
+  CORNER_RADIUS,
+  TONE_COLORS,
+  type IconName,
+  type Tone,
+} from '../constants';
 import { useTheme } from '../providers/ThemeProvider';
 import { Icon } from './Icon';
 
@@ -38,6 +43,6 @@ export function IconTile({
 
 const styles = StyleSheet.create({
   tile: { alignItems: 'center', justifyContent: 'center' },
-  circle: { borderRadius: RADIUS.full },
-  square: { borderRadius: RADIUS.control },
+  circle: { borderRadius: CORNER_RADIUS.full },
+  square: { borderRadius: CORNER_RADIUS.control },
 });

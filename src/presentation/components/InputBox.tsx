@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import {
   CONTROL_HEIGHT,
   getMaxFontScale,
-  RADIUS,
+  CORNER_RADIUS,
   SPACING,
-  TEXT_STYLES,
+  TEXT_VARIANTS,
   type ThemeColors,
 } from '../constants';
 import { useThemedStyles } from '../hooks/useThemedStyles';
@@ -76,14 +76,14 @@ const createStyles = (colors: ThemeColors) =>
       paddingHorizontal: 14,
       borderWidth: 1,
       borderColor: colors.borderStrong,
-      borderRadius: RADIUS.control,
+      borderRadius: CORNER_RADIUS.control,
       backgroundColor: colors.surface,
     },
     largeBox: {
       gap: SPACING.md,
       minHeight: 76,
       paddingHorizontal: SPACING.xl,
-      borderRadius: RADIUS.card,
+      borderRadius: CORNER_RADIUS.card,
     },
     focused: {
       borderColor: colors.primary,
@@ -100,10 +100,10 @@ const createStyles = (colors: ThemeColors) =>
       alignSelf: 'stretch',
       paddingHorizontal: 0,
       paddingVertical: SPACING.sm,
-      fontSize: TEXT_STYLES.body.fontSize,
+      fontSize: TEXT_VARIANTS.body.fontSize,
       color: colors.text,
       outlineWidth: 0,
       outlineStyle: 'solid',
     },
-    largeInput: { fontSize: TEXT_STYLES.kioskBody.fontSize },
+    largeInput: { fontSize: TEXT_VARIANTS.kioskBody.fontSize },
   });

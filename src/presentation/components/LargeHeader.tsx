@@ -4,7 +4,7 @@ import {
   CONTENT_INSET,
   MAX_BAR_FONT_SCALE,
   SPACING,
-  TOUCH_TARGET,
+  MIN_TOUCH_SIZE,
 } from '../constants';
 import { AppText } from './AppText';
 
@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
   },
   title: {
     flexShrink: 1,
-    minHeight: TOUCH_TARGET.phone,
+    minHeight: MIN_TOUCH_SIZE.phone,
     justifyContent: 'center',
   },
 });

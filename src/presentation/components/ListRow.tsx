@@ -9,7 +9,7 @@ import {
 import {
   MAX_INLINE_FONT_SCALE,
   SPACING,
-  TEXT_STYLES,
+  TEXT_VARIANTS,
   type ColorName,
   type IconName,
   type ThemeColors,
@@ -87,7 +87,7 @@ export function ListRow({
   const placement = getAccessoryPlacement(windowSize);
   const isStacked = placement === 'belowText';
   const subtitleLineHeight =
-    TEXT_STYLES.caption.lineHeight * windowSize.fontScale;
+    TEXT_VARIANTS.caption.lineHeight * windowSize.fontScale;
   const hasSeparator = position === 'middle' || position === 'last';
   const hasShadow = position === 'only' || position === 'last';
 

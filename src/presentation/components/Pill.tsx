@@ -1,5 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { RADIUS, SPACING, TOUCH_TARGET, type IconName } from '../constants';
+import {
+  CORNER_RADIUS,
+  SPACING,
+  MIN_TOUCH_SIZE,
+  type IconName,
+} from '../constants';
 import { useTheme } from '../providers/ThemeProvider';
 import { AppText } from './AppText';
 import { BUTTON_COLORS } from './Button';
@@ -67,8 +72,8 @@ export function Pill({
 
 const styles = StyleSheet.create({
   touchTarget: {
-    minHeight: TOUCH_TARGET.phone,
-    minWidth: TOUCH_TARGET.phone,
+    minHeight: MIN_TOUCH_SIZE.phone,
+    minWidth: MIN_TOUCH_SIZE.phone,
     maxWidth: '100%',
     paddingVertical: SPACING.xs,
     justifyContent: 'center',
@@ -80,7 +85,7 @@ const styles = StyleSheet.create({
     gap: 6,
     paddingHorizontal: 14,
     paddingVertical: SPACING.sm,
-    borderRadius: RADIUS.full,
+    borderRadius: CORNER_RADIUS.full,
   },
   stretchedTarget: { flexGrow: 1 },
   stretchedPill: { paddingHorizontal: 6 },

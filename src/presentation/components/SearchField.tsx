@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { ICON_SIZE, SPACING, TOUCH_TARGET } from '../constants';
+import { ICON_SIZE, SPACING, MIN_TOUCH_SIZE } from '../constants';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { InputBox, type InputBoxProps } from './InputBox';
@@ -19,7 +19,7 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps) {
     <IconButton
       icon="cancel"
       label={t('common.clearSearch')}
-      size={isLarge ? TOUCH_TARGET.kiosk : TOUCH_TARGET.phone}
+      size={isLarge ? MIN_TOUCH_SIZE.kiosk : MIN_TOUCH_SIZE.phone}
       onPress={() => inputProps.onChangeText('')}
       style={styles.clearButton}
     />

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { SPACING, TOUCH_TARGET } from '../constants';
+import { SPACING, MIN_TOUCH_SIZE } from '../constants';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
@@ -44,8 +44,8 @@ const styles = StyleSheet.create({
   },
   title: { flex: 1, paddingTop: 18, paddingBottom: SPACING.sm },
   action: {
-    minHeight: TOUCH_TARGET.phone,
-    minWidth: TOUCH_TARGET.phone,
+    minHeight: MIN_TOUCH_SIZE.phone,
+    minWidth: MIN_TOUCH_SIZE.phone,
     paddingTop: 10,
     alignItems: 'flex-end',
     justifyContent: 'center',

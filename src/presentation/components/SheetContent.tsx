@@ -15,7 +15,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   CONTENT_INSET,
   SPACING,
-  TOUCH_TARGET,
+  MIN_TOUCH_SIZE,
   type ThemeColors,
 } from '../constants';
 import { useThemedStyles } from '../hooks/useThemedStyles';
@@ -112,7 +112,7 @@ const createStyles = (colors: ThemeColors) =>
     header: {
       flexDirection: 'row',
       alignItems: 'center',
-      minHeight: TOUCH_TARGET.phone,
+      minHeight: MIN_TOUCH_SIZE.phone,
       marginBottom: -SPACING.sm,
     },
     title: { flex: 1, paddingVertical: 6 },

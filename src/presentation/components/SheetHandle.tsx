@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { RADIUS, SPACING, type ThemeColors } from '../constants';
+import { CORNER_RADIUS, SPACING, type ThemeColors } from '../constants';
 import { useThemedStyles } from '../hooks/useThemedStyles';
 
 export function SheetHandle() {
@@ -17,7 +17,7 @@ const createStyles = (colors: ThemeColors) =>
     indicator: {
       width: 40,
       height: 4,
-      borderRadius: RADIUS.full,
+      borderRadius: CORNER_RADIUS.full,
       backgroundColor: colors.borderStrong,
     },
   });

@@ -16,7 +16,7 @@ import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   MAX_CONTENT_WIDTH,
-  RADIUS,
+  CORNER_RADIUS,
   SPACING,
   type ThemeColors,
 } from '../constants';
@@ -159,8 +159,8 @@ const createStyles = (colors: ThemeColors) =>
   StyleSheet.create({
     backdrop: { backgroundColor: colors.backdrop },
     background: {
-      borderTopLeftRadius: RADIUS.sheet,
-      borderTopRightRadius: RADIUS.sheet,
+      borderTopLeftRadius: CORNER_RADIUS.sheet,
+      borderTopRightRadius: CORNER_RADIUS.sheet,
       backgroundColor: colors.surface,
       pointerEvents: 'none',
     },

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { RADIUS, SPACING, type ThemeColors } from '../constants';
+import { CORNER_RADIUS, SPACING, type ThemeColors } from '../constants';
 import { useThemedStyles } from '../hooks/useThemedStyles';
 import { Card } from './Card';
 import { ICON_TILE_SIZE } from './IconTile';
@@ -38,14 +38,14 @@ const createStyles = (colors: ThemeColors) =>
     tile: {
       width: ICON_TILE_SIZE,
       height: ICON_TILE_SIZE,
-      borderRadius: RADIUS.control,
+      borderRadius: CORNER_RADIUS.control,
       backgroundColor: colors.neutralSurface,
     },
     lines: { flex: 1, gap: SPACING.sm },
     line: {
       width: '70%',
       height: 10,
-      borderRadius: RADIUS.full,
+      borderRadius: CORNER_RADIUS.full,
       backgroundColor: colors.neutralSurface,
     },
     titleLine: { width: '45%', height: 12 },

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { RADIUS, type ColorName } from '../constants';
+import { CORNER_RADIUS, type ColorName } from '../constants';
 import { useTheme } from '../providers/ThemeProvider';
 
 /** Always accompanies a word, since status is never shown by colour alone. */
@@ -9,5 +9,5 @@ export function StatusDot({ color }: { color: ColorName }) {
 }
 
 const styles = StyleSheet.create({
-  dot: { width: 8, height: 8, borderRadius: RADIUS.full },
+  dot: { width: 8, height: 8, borderRadius: CORNER_RADIUS.full },
 });

@@ -1,5 +1,10 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { type IconName, RADIUS, SPACING, type ThemeColors } from '../constants';
+import {
+  type IconName,
+  CORNER_RADIUS,
+  SPACING,
+  type ThemeColors,
+} from '../constants';
 import { useThemedStyles } from '../hooks/useThemedStyles';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -63,7 +68,7 @@ const createStyles = (colors: ThemeColors) =>
       paddingVertical: SPACING.md,
       borderWidth: 1,
       borderColor: colors.border,
-      borderRadius: RADIUS.control,
+      borderRadius: CORNER_RADIUS.control,
     },
     selectedTile: {
       borderColor: colors.primary,

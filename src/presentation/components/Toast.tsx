@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   ICON_SIZE,
   MAX_CONTENT_WIDTH,
-  RADIUS,
+  CORNER_RADIUS,
   SPACING,
   type ThemeColors,
 } from '../constants';
@@ -66,7 +66,7 @@ const createStyles = (colors: ThemeColors) =>
       maxWidth: MAX_CONTENT_WIDTH,
       paddingHorizontal: SPACING.lg,
       paddingVertical: 14,
-      borderRadius: RADIUS.control,
+      borderRadius: CORNER_RADIUS.control,
       backgroundColor: colors.text,
     },
     error: { backgroundColor: colors.danger },

@@ -3,7 +3,7 @@ import Animated, {
   useAnimatedStyle,
   withTiming,
 } from 'react-native-reanimated';
-import { RADIUS, TOUCH_TARGET, type ThemeColors } from '../constants';
+import { CORNER_RADIUS, MIN_TOUCH_SIZE, type ThemeColors } from '../constants';
 import { useThemedStyles } from '../hooks/useThemedStyles';
 import { Touchable } from './Touchable';
 
@@ -50,19 +50,19 @@ export function Toggle({
 
 const createStyles = (colors: ThemeColors) =>
   StyleSheet.create({
-    touchTarget: { minHeight: TOUCH_TARGET.phone, justifyContent: 'center' },
+    touchTarget: { minHeight: MIN_TOUCH_SIZE.phone, justifyContent: 'center' },
     disabled: { opacity: 0.45 },
     track: {
       width: 48,
       padding: 3,
-      borderRadius: RADIUS.full,
+      borderRadius: CORNER_RADIUS.full,
       backgroundColor: colors.borderStrong,
     },
     checkedTrack: { backgroundColor: colors.primary },
     thumb: {
       width: 22,
       height: 22,
-      borderRadius: RADIUS.full,
+      borderRadius: CORNER_RADIUS.full,
       backgroundColor: colors.white,
     },
     checkedThumb: { backgroundColor: colors.onPrimary },

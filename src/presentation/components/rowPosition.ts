@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { RADIUS } from '../constants';
+import { CORNER_RADIUS } from '../constants';
 
 /** Position of a row in its group, which decides its corners and separator. */
 export type RowPosition = 'only' | 'first' | 'middle' | 'last';
@@ -16,14 +16,14 @@ export function getRowPosition(index: number, rowCount: number): RowPosition {
 }
 
 export const ROW_CORNER_STYLES = StyleSheet.create({
-  only: { borderRadius: RADIUS.card },
+  only: { borderRadius: CORNER_RADIUS.card },
   first: {
-    borderTopLeftRadius: RADIUS.card,
-    borderTopRightRadius: RADIUS.card,
+    borderTopLeftRadius: CORNER_RADIUS.card,
+    borderTopRightRadius: CORNER_RADIUS.card,
   },
   middle: {},
   last: {
-    borderBottomLeftRadius: RADIUS.card,
-    borderBottomRightRadius: RADIUS.card,
+    borderBottomLeftRadius: CORNER_RADIUS.card,
+    borderBottomRightRadius: CORNER_RADIUS.card,
   },
 });

@@ -8,11 +8,11 @@ export const SPACING = {
   xxxl: 48,
 };
 
-export const RADIUS = { control: 12, card: 16, sheet: 24, full: 999 };
+export const CORNER_RADIUS = { control: 12, card: 16, sheet: 24, full: 999 };
 
 export const ICON_SIZE = { xs: 16, sm: 20, md: 24, lg: 32, xl: 48 };
 
-export const TOUCH_TARGET = { phone: 44, kiosk: 64 };
+export const MIN_TOUCH_SIZE = { phone: 44, kiosk: 64 };
 
 /** Height of a full-width button or a text field. */
 export const CONTROL_HEIGHT = 52;

@@ -1,6 +1,6 @@
 import type { TextStyle } from 'react-native';
 
-export const TEXT_STYLES = {
+export const TEXT_VARIANTS = {
   kioskDisplay: {
     fontSize: 76,
     lineHeight: 88,
@@ -60,7 +60,7 @@ export const TEXT_STYLES = {
   tab: { fontSize: 11, lineHeight: 14, fontWeight: '500' },
 } satisfies Record<string, TextStyle>;
 
-export type TextVariant = keyof typeof TEXT_STYLES;
+export type TextVariant = keyof typeof TEXT_VARIANTS;
 
 /** Above this scale, a chip or button moves below the text that it would leave too narrow. */
 export const MAX_INLINE_FONT_SCALE = 1.3;
@@ -70,9 +70,9 @@ export const MAX_BAR_FONT_SCALE = 1.2;
 
 /** Titles scale less than body text, because at 200% one word would exceed a 320-point screen. */
 export function getMaxFontScale(variant: TextVariant): number {
-  const { fontSize } = TEXT_STYLES[variant];
-  if (fontSize >= TEXT_STYLES.title.fontSize) {
+  const { fontSize } = TEXT_VARIANTS[variant];
+  if (fontSize >= TEXT_VARIANTS.title.fontSize) {
     return 1.4;
   }
-  return fontSize >= TEXT_STYLES.subtitle.fontSize ? 1.6 : 2;
+  return fontSize >= TEXT_VARIANTS.subtitle.fontSize ? 1.6 : 2;
 }

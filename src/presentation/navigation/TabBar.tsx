@@ -9,7 +9,7 @@ import {
   type IconName,
   MAX_BAR_FONT_SCALE,
   MAX_CONTENT_WIDTH,
-  RADIUS,
+  CORNER_RADIUS,
   SPACING,
   type ThemeColors,
 } from '../constants';
@@ -125,7 +125,7 @@ const createStyles = (colors: ThemeColors) =>
       height: 30,
       alignItems: 'center',
       justifyContent: 'center',
-      borderRadius: RADIUS.full,
+      borderRadius: CORNER_RADIUS.full,
     },
     selectedIndicator: { backgroundColor: colors.primarySurface },
     badge: {
@@ -138,7 +138,7 @@ const createStyles = (colors: ThemeColors) =>
       paddingVertical: 1,
       borderWidth: 2,
       borderColor: colors.surface,
-      borderRadius: RADIUS.full,
+      borderRadius: CORNER_RADIUS.full,
       backgroundColor: colors.danger,
     },
   });

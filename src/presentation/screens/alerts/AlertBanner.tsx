@@ -8,7 +8,7 @@ import type { AlertReference } from '../../../domain/alerts';
 import { IconButton, ListRow } from '../../components';
 import {
   MAX_CONTENT_WIDTH,
-  RADIUS,
+  CORNER_RADIUS,
   SPACING,
   type ThemeColors,
 } from '../../constants';
@@ -83,7 +83,7 @@ const createStyles = (colors: ThemeColors) =>
     card: {
       width: '100%',
       maxWidth: MAX_CONTENT_WIDTH,
-      borderRadius: RADIUS.card,
+      borderRadius: CORNER_RADIUS.card,
       borderWidth: 1,
       borderColor: colors.border,
       backgroundColor: colors.surface,

@@ -10,7 +10,7 @@ import {
   OfflineBanner,
   QueryPlaceholder,
   Screen,
-  StatusChip,
+  Chip,
 } from '../../components';
 import { SPACING } from '../../constants';
 import { useContainer } from '../../hooks/useContainer';
@@ -72,7 +72,7 @@ export function AlertDetailScreen({
             {title}
           </AppText>
           {alert.type === 'anomaly' && (
-            <StatusChip
+            <Chip
               label={t(`alerts.severities.${alert.severity}`)}
               tone={tone}
             />

@@ -3,7 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { AlertRead } from '../../../domain/api';
 import { AppText, Button, Icon } from '../../components';
-import { ICON_SIZE, RADIUS, SPACING, TONE_COLORS } from '../../constants';
+import {
+  ICON_SIZE,
+  CORNER_RADIUS,
+  SPACING,
+  TONE_COLORS,
+} from '../../constants';
 import { useTheme } from '../../providers/ThemeProvider';
 import { describeAlert } from './describeAlert';
 import { SnapshotImage } from './SnapshotImage';
@@ -73,12 +78,16 @@ function PhotoPlaceholder({ query }: { query: UseQueryResult }) {
 }
 
 const styles = StyleSheet.create({
-  photo: { width: '100%', aspectRatio: 4 / 3, borderRadius: RADIUS.sheet },
+  photo: {
+    width: '100%',
+    aspectRatio: 4 / 3,
+    borderRadius: CORNER_RADIUS.sheet,
+  },
   panel: {
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.sm,
     padding: SPACING.xxl,
-    borderRadius: RADIUS.sheet,
+    borderRadius: CORNER_RADIUS.sheet,
   },
 });

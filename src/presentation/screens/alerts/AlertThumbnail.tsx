@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { AlertRead } from '../../../domain/api';
 import { ICON_TILE_SIZE, IconTile } from '../../components';
-import { RADIUS } from '../../constants';
+import { CORNER_RADIUS } from '../../constants';
 import { describeAlert } from './describeAlert';
 import { SnapshotImage } from './SnapshotImage';
 
@@ -27,6 +27,6 @@ const styles = StyleSheet.create({
   thumbnail: {
     width: ICON_TILE_SIZE,
     height: ICON_TILE_SIZE,
-    borderRadius: RADIUS.control,
+    borderRadius: CORNER_RADIUS.control,
   },
 });

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText, FieldError, Touchable } from '../../components';
-import { TOUCH_TARGET } from '../../constants';
+import { MIN_TOUCH_SIZE } from '../../constants';
 import { useContainer } from '../../hooks/useContainer';
 import { useCountdown } from '../../hooks/useCountdown';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
@@ -62,7 +62,7 @@ export function ResendCodeButton({ email, onSent }: ResendCodeButtonProps) {
 
 const styles = StyleSheet.create({
   button: {
-    minHeight: TOUCH_TARGET.phone,
+    minHeight: MIN_TOUCH_SIZE.phone,
     alignSelf: 'flex-start',
     justifyContent: 'center',
   },

@@ -4,7 +4,7 @@ import {
   FIXED_COLORS,
   ICON_SIZE,
   type IconName,
-  RADIUS,
+  CORNER_RADIUS,
   SPACING,
 } from '../../constants';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.md,
     padding: SPACING.md,
-    borderRadius: RADIUS.card,
+    borderRadius: CORNER_RADIUS.card,
     borderWidth: 1,
     borderColor: FIXED_COLORS.overlay,
     backgroundColor: FIXED_COLORS.scrimStrong,

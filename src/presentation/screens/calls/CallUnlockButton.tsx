@@ -1,7 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Button, Icon } from '../../components';
-import { FIXED_COLORS, RADIUS, SPACING, TOUCH_TARGET } from '../../constants';
+import {
+  FIXED_COLORS,
+  CORNER_RADIUS,
+  SPACING,
+  MIN_TOUCH_SIZE,
+} from '../../constants';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useContainer } from '../../hooks/useContainer';
 import { useCountdown } from '../../hooks/useCountdown';
@@ -57,9 +62,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
-    minHeight: TOUCH_TARGET.kiosk,
+    minHeight: MIN_TOUCH_SIZE.kiosk,
     paddingHorizontal: SPACING.xl,
-    borderRadius: RADIUS.card,
+    borderRadius: CORNER_RADIUS.card,
     backgroundColor: FIXED_COLORS.doorOpen,
   },
   label: { flex: 1 },

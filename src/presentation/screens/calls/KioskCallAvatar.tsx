@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { getInitials } from '../../../domain/words';
 import { AppText, GradientSurface, Icon } from '../../components';
-import { RADIUS, SPACING } from '../../constants';
+import { CORNER_RADIUS, SPACING } from '../../constants';
 import { useKioskLayout } from '../kiosk/useKioskLayout';
 import { PulseRings } from './PulseRings';
 
@@ -48,7 +48,7 @@ const styles = StyleSheet.create({
   circle: {
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: RADIUS.full,
+    borderRadius: CORNER_RADIUS.full,
   },
   spacing: { marginBottom: SPACING.lg },
 });

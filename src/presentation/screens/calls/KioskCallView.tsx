@@ -4,7 +4,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import type { KioskMediaState } from '../../../infrastructure/calls/kioskMedia';
 import type { OutgoingCallState } from '../../../infrastructure/calls/outgoingCall';
 import { AppText, Button } from '../../components';
-import { FIXED_COLORS, RADIUS, SPACING } from '../../constants';
+import { FIXED_COLORS, CORNER_RADIUS, SPACING } from '../../constants';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { KioskHeader } from '../kiosk/KioskHeader';
 import { useKioskLayout } from '../kiosk/useKioskLayout';
@@ -139,7 +139,11 @@ const styles = StyleSheet.create({
   bodyOverVideo: { justifyContent: 'flex-end' },
   notice: { width: '100%', maxWidth: 520 },
   footer: { alignItems: 'center' },
-  hangUpButton: { minWidth: 240, minHeight: 72, borderRadius: RADIUS.full },
+  hangUpButton: {
+    minWidth: 240,
+    minHeight: 72,
+    borderRadius: CORNER_RADIUS.full,
+  },
   ownVideo: {
     position: 'absolute',
     right: 0,

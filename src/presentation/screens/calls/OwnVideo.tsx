@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import type { VideoStream } from '../../../domain/platform/callMedia';
-import { FIXED_COLORS, RADIUS } from '../../constants';
+import { FIXED_COLORS, CORNER_RADIUS } from '../../constants';
 import { usePlatform } from '../../hooks/usePlatform';
 
 interface OwnVideoProps {
@@ -27,7 +27,7 @@ export function OwnVideo({ stream, style }: OwnVideoProps) {
 const styles = StyleSheet.create({
   frame: {
     overflow: 'hidden',
-    borderRadius: RADIUS.card,
+    borderRadius: CORNER_RADIUS.card,
     borderWidth: 2,
     borderColor: FIXED_COLORS.overlayStrong,
     backgroundColor: FIXED_COLORS.overlay,

@@ -7,7 +7,7 @@ import Animated, {
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
-import { FIXED_COLORS, RADIUS, SPACING } from '../../constants';
+import { FIXED_COLORS, CORNER_RADIUS, SPACING } from '../../constants';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 
 const PULSE_DURATION_MS = 900;
@@ -49,7 +49,7 @@ const styles = StyleSheet.create({
   container: { padding: SPACING.xxl },
   ring: {
     position: 'absolute',
-    borderRadius: RADIUS.full,
+    borderRadius: CORNER_RADIUS.full,
     backgroundColor: FIXED_COLORS.overlaySubtle,
   },
   outerRing: { inset: 0, opacity: 0.6 },

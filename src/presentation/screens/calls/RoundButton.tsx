@@ -5,7 +5,7 @@ import {
   type ColorPair,
   type IconName,
   MAX_BAR_FONT_SCALE,
-  RADIUS,
+  CORNER_RADIUS,
   SPACING,
 } from '../../constants';
 import { useTheme } from '../../providers/ThemeProvider';
@@ -96,6 +96,6 @@ const styles = StyleSheet.create({
   circle: {
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: RADIUS.full,
+    borderRadius: CORNER_RADIUS.full,
   },
 });

@@ -6,7 +6,7 @@ import {
   FIXED_COLORS,
   ICON_SIZE,
   type IconName,
-  RADIUS,
+  CORNER_RADIUS,
   SPACING,
 } from '../../constants';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
@@ -83,7 +83,7 @@ const styles = StyleSheet.create({
     minHeight: 30,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs,
-    borderRadius: RADIUS.sheet,
+    borderRadius: CORNER_RADIUS.sheet,
     borderWidth: 1,
     borderColor: FIXED_COLORS.overlay,
     backgroundColor: FIXED_COLORS.scrim,

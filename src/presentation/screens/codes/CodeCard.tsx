@@ -5,12 +5,12 @@ import { isScheduled, joinEntryPointNames } from '../../../domain/accessCodes';
 import type { CreatedAccessCode } from '../../../domain/api';
 import { formatDigitCode, spellDigitCode } from '../../../domain/digitCode';
 import { countCalendarDaysBetween } from '../../../domain/wallClock';
-import { AppText, GradientSurface, Icon, StatusChip } from '../../components';
+import { AppText, GradientSurface, Icon, Chip } from '../../components';
 import {
   CONTENT_INSET,
   FIXED_COLORS,
   MAX_INLINE_FONT_SCALE,
-  RADIUS,
+  CORNER_RADIUS,
   SPACING,
 } from '../../constants';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
@@ -48,7 +48,7 @@ export function CodeCard({ createdCode, buildingName }: CodeCardProps) {
         <AppText variant="headline" color="white" style={styles.label}>
           {accessCode.label}
         </AppText>
-        <StatusChip
+        <Chip
           label={t('codes.useCount', { count: accessCode.maxUses })}
           tone="overlay"
         />
@@ -91,7 +91,7 @@ export function CodeCard({ createdCode, buildingName }: CodeCardProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: CONTENT_INSET, borderRadius: RADIUS.sheet },
+  card: { padding: CONTENT_INSET, borderRadius: CORNER_RADIUS.sheet },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   label: { flex: 1 },
   digits: { marginVertical: SPACING.xl },

@@ -11,7 +11,7 @@ import {
   Icon,
   ListRow,
   ROW_CORNER_STYLES,
-  StatusChip,
+  Chip,
   Touchable,
   type RowPosition,
 } from '../../components';
@@ -100,7 +100,7 @@ export function CodeRow({ accessCode, position, time }: CodeRowProps) {
       icon={CATEGORY_ICONS[accessCode.category]}
       iconTone={isActive ? 'primary' : 'neutral'}
       trailing={
-        <StatusChip
+        <Chip
           label={t(`codes.status.${accessCode.status}`)}
           tone={STATUS_TONES[accessCode.status]}
         />

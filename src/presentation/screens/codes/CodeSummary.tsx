@@ -2,13 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { joinEntryPointNames } from '../../../domain/accessCodes';
 import type { AccessCodeDetail } from '../../../domain/api';
-import {
-  AppText,
-  IconTile,
-  ListGroup,
-  ListRow,
-  StatusChip,
-} from '../../components';
+import { AppText, IconTile, ListGroup, ListRow, Chip } from '../../components';
 import { SPACING } from '../../constants';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { CATEGORY_ICONS, STATUS_TONES } from './codeAppearance';
@@ -38,7 +32,7 @@ export function CodeSummary({ accessCode, time }: CodeSummaryProps) {
           {accessCode.label}
         </AppText>
         <View style={styles.status}>
-          <StatusChip
+          <Chip
             label={t(`codes.status.${status}`)}
             tone={STATUS_TONES[status]}
           />

@@ -12,7 +12,7 @@ import {
 } from '../../../domain/codeWindow';
 import type { WallClock } from '../../../domain/wallClock';
 import { AppText, Field, Pill, Touchable } from '../../components';
-import { RADIUS, SPACING, type ThemeColors } from '../../constants';
+import { CORNER_RADIUS, SPACING, type ThemeColors } from '../../constants';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { usePlatform } from '../../hooks/usePlatform';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
@@ -132,7 +132,7 @@ const createStyles = (colors: ThemeColors) =>
       paddingVertical: 10,
       borderWidth: 1,
       borderColor: colors.borderStrong,
-      borderRadius: RADIUS.control,
+      borderRadius: CORNER_RADIUS.control,
     },
     invalidBound: { borderColor: colors.error },
   });

@@ -12,7 +12,7 @@ import {
   CONTROL_HEIGHT,
   FIXED_COLORS,
   ICON_SIZE,
-  RADIUS,
+  CORNER_RADIUS,
   SPACING,
 } from '../../constants';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     minHeight: CONTROL_HEIGHT,
     overflow: 'hidden',
-    borderRadius: RADIUS.control,
+    borderRadius: CORNER_RADIUS.control,
     backgroundColor: FIXED_COLORS.white,
   },
   remaining: {

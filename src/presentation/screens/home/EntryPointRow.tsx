@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { EntryPointSummary } from '../../../domain/api';
-import { Button, IconButton, ListRow, StatusChip } from '../../components';
+import { Button, IconButton, ListRow, Chip } from '../../components';
 import { ENTRY_POINT_ICONS, SPACING } from '../../constants';
 import { useEntryPointStatus } from './useEntryPointStatus';
 
@@ -28,7 +28,7 @@ export function EntryPointRow({
       <ListRow
         {...rowProps}
         iconTone="success"
-        trailing={<StatusChip label={t('home.unlock.open')} tone="success" />}
+        trailing={<Chip label={t('home.unlock.open')} tone="success" />}
       />
     );
   }

@@ -15,7 +15,7 @@ import {
   ENTRY_POINT_ICONS,
   type GradientName,
   type IconName,
-  RADIUS,
+  CORNER_RADIUS,
   SPACING,
   type ThemeColors,
 } from '../../constants';
@@ -142,7 +142,7 @@ function getButtonIcon(unlock: UnlockState, isOnline: boolean): IconName {
 
 const createStyles = (colors: ThemeColors) =>
   StyleSheet.create({
-    card: { gap: SPACING.lg, padding: 18, borderRadius: RADIUS.sheet },
+    card: { gap: SPACING.lg, padding: 18, borderRadius: CORNER_RADIUS.sheet },
     summary: { flexDirection: 'row', gap: SPACING.md },
     text: { flex: 1, gap: 2 },
     line: { flexDirection: 'row', alignItems: 'center', gap: 5 },
@@ -154,7 +154,7 @@ const createStyles = (colors: ThemeColors) =>
       height: 52,
       alignItems: 'center',
       justifyContent: 'center',
-      borderRadius: RADIUS.card,
+      borderRadius: CORNER_RADIUS.card,
       backgroundColor: colors.neutralSurface,
     },
     tileOnGradient: { backgroundColor: colors.overlay },

@@ -6,9 +6,9 @@ import { getInitials } from '../../../domain/words';
 import { AppText, Icon, Touchable } from '../../components';
 import {
   ICON_SIZE,
-  RADIUS,
+  CORNER_RADIUS,
   SPACING,
-  TOUCH_TARGET,
+  MIN_TOUCH_SIZE,
   type ThemeColors,
 } from '../../constants';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
@@ -73,15 +73,15 @@ const createStyles = (colors: ThemeColors) =>
       gap: SPACING.lg,
       marginBottom: SPACING.md,
       padding: SPACING.lg,
-      borderRadius: RADIUS.sheet,
+      borderRadius: CORNER_RADIUS.sheet,
       backgroundColor: colors.surface,
     },
     avatar: {
-      width: TOUCH_TARGET.kiosk,
-      height: TOUCH_TARGET.kiosk,
+      width: MIN_TOUCH_SIZE.kiosk,
+      height: MIN_TOUCH_SIZE.kiosk,
       alignItems: 'center',
       justifyContent: 'center',
-      borderRadius: RADIUS.full,
+      borderRadius: CORNER_RADIUS.full,
       backgroundColor: colors.primarySurface,
     },
     title: { flex: 1, marginLeft: SPACING.xs },
@@ -89,9 +89,9 @@ const createStyles = (colors: ThemeColors) =>
       flexDirection: 'row',
       alignItems: 'center',
       gap: SPACING.sm,
-      minHeight: TOUCH_TARGET.kiosk,
+      minHeight: MIN_TOUCH_SIZE.kiosk,
       paddingHorizontal: SPACING.xxl,
-      borderRadius: RADIUS.card,
+      borderRadius: CORNER_RADIUS.card,
       backgroundColor: colors.white,
     },
   });

@@ -4,7 +4,7 @@ import { AppText, IconTile } from '../../components';
 import {
   SPACING,
   TONE_COLORS,
-  TOUCH_TARGET,
+  MIN_TOUCH_SIZE,
   type IconName,
   type Tone,
 } from '../../constants';
@@ -33,7 +33,7 @@ export function FailureNotice({ icon, tone, title, message }: EntryFailure) {
         icon={icon}
         tone={tone}
         shape="circle"
-        size={TOUCH_TARGET.kiosk}
+        size={MIN_TOUCH_SIZE.kiosk}
       />
       <View style={styles.failureText}>
         <AppText variant="largeTitle" color={TONE_COLORS[tone].foreground}>

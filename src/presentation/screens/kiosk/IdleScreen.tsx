@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { KioskConfiguration } from '../../../domain/api';
 import { AppText, Logo, Touchable } from '../../components';
-import { SPACING, TOUCH_TARGET } from '../../constants';
+import { SPACING, MIN_TOUCH_SIZE } from '../../constants';
 import { ActionTile } from './ActionTile';
 import { KioskBackdrop } from './KioskBackdrop';
 import { KioskClock } from './KioskClock';
@@ -115,8 +115,8 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   headerContent: { flexDirection: 'row', alignItems: 'center' },
   logo: {
-    width: TOUCH_TARGET.kiosk,
-    height: TOUCH_TARGET.kiosk,
+    width: MIN_TOUCH_SIZE.kiosk,
+    height: MIN_TOUCH_SIZE.kiosk,
     justifyContent: 'center',
   },
   content: { flexGrow: 1 },
@@ -134,8 +134,8 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   privacyLink: {
-    minWidth: TOUCH_TARGET.kiosk,
-    minHeight: TOUCH_TARGET.kiosk,
+    minWidth: MIN_TOUCH_SIZE.kiosk,
+    minHeight: MIN_TOUCH_SIZE.kiosk,
     alignItems: 'flex-end',
     justifyContent: 'center',
   },

@@ -2,7 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, IconButton } from '../../components';
-import { SPACING, TOUCH_TARGET } from '../../constants';
+import { SPACING, MIN_TOUCH_SIZE } from '../../constants';
 import { LanguageSwitch } from './LanguageSwitch';
 import { useKioskLayout } from './useKioskLayout';
 
@@ -28,7 +28,7 @@ export function KioskHeader({ title, onBack, children }: KioskHeaderProps) {
           icon="arrow-back"
           label={t('common.back')}
           variant="overlay"
-          size={TOUCH_TARGET.kiosk}
+          size={MIN_TOUCH_SIZE.kiosk}
           onPress={() => onBack()}
         />
       )}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, IconButton } from '../../components';
-import { FIXED_COLORS, RADIUS, TOUCH_TARGET } from '../../constants';
+import { FIXED_COLORS, CORNER_RADIUS, MIN_TOUCH_SIZE } from '../../constants';
 import { LANGUAGE_NAMES } from '../../i18n';
 import { useKioskLayout } from './useKioskLayout';
 
@@ -19,7 +19,7 @@ export function LanguageSwitch() {
   } as const;
 
   return isPhoneWidth ? (
-    <IconButton {...buttonProps} size={TOUCH_TARGET.kiosk} />
+    <IconButton {...buttonProps} size={MIN_TOUCH_SIZE.kiosk} />
   ) : (
     <Button {...buttonProps} size="large" />
   );
@@ -27,7 +27,7 @@ export function LanguageSwitch() {
 
 const styles = StyleSheet.create({
   button: {
-    borderRadius: RADIUS.full,
+    borderRadius: CORNER_RADIUS.full,
     backgroundColor: FIXED_COLORS.overlaySubtle,
   },
 });

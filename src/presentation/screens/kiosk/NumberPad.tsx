@@ -4,9 +4,9 @@ import { AppText, Icon, Touchable } from '../../components';
 import {
   FIXED_COLORS,
   ICON_SIZE,
-  RADIUS,
+  CORNER_RADIUS,
   SPACING,
-  TOUCH_TARGET,
+  MIN_TOUCH_SIZE,
 } from '../../constants';
 
 const DIGIT_ROWS = [
@@ -72,10 +72,10 @@ const styles = StyleSheet.create({
   row: { flexGrow: 1, flexDirection: 'row', gap: SPACING.md },
   key: {
     flex: 1,
-    minHeight: TOUCH_TARGET.kiosk,
+    minHeight: MIN_TOUCH_SIZE.kiosk,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: RADIUS.sheet,
+    borderRadius: CORNER_RADIUS.sheet,
   },
   digitKey: { backgroundColor: FIXED_COLORS.overlaySubtle },
 });

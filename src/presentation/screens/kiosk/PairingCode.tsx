@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { formatDigitCode, spellDigitCode } from '../../../domain/digitCode';
 import { AppText, Logo } from '../../components';
-import { FIXED_COLORS, RADIUS, SPACING } from '../../constants';
+import { FIXED_COLORS, CORNER_RADIUS, SPACING } from '../../constants';
 import { formatDuration } from '../../i18n/dateFormatter';
 import { useKioskLayout } from './useKioskLayout';
 
@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
   card: {
     alignItems: 'center',
     padding: SPACING.xl,
-    borderRadius: RADIUS.sheet,
+    borderRadius: CORNER_RADIUS.sheet,
     backgroundColor: FIXED_COLORS.white,
   },
   regularCard: { gap: SPACING.xl, paddingVertical: SPACING.xxxl },

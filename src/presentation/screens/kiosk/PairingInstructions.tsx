@@ -2,7 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components';
-import { RADIUS, SPACING, type ThemeColors } from '../../constants';
+import { CORNER_RADIUS, SPACING, type ThemeColors } from '../../constants';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { useKioskLayout } from './useKioskLayout';
 
@@ -66,7 +66,7 @@ const createStyles = (colors: ThemeColors) =>
       height: 48,
       alignItems: 'center',
       justifyContent: 'center',
-      borderRadius: RADIUS.full,
+      borderRadius: CORNER_RADIUS.full,
       backgroundColor: colors.primarySurface,
     },
   });

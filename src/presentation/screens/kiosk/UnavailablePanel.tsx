@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, IconTile } from '../../components';
-import { SPACING, TOUCH_TARGET } from '../../constants';
+import { SPACING, MIN_TOUCH_SIZE } from '../../constants';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { panelStyles } from './panelStyles';
 import { useKioskLayout } from './useKioskLayout';
@@ -26,7 +26,7 @@ export function UnavailablePanel() {
           icon="cloud-off"
           tone="warning"
           shape="circle"
-          size={TOUCH_TARGET.kiosk}
+          size={MIN_TOUCH_SIZE.kiosk}
         />
         <AppText variant="subtitle" color="warning">
           {t('kiosk.unavailable.reconnecting')}

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { FIXED_COLORS, RADIUS, SPACING } from '../../constants';
+import { FIXED_COLORS, CORNER_RADIUS, SPACING } from '../../constants';
 
 /** The translucent card that kiosk screens draw over their backdrop. */
 export const panelStyles = StyleSheet.create({
@@ -7,7 +7,7 @@ export const panelStyles = StyleSheet.create({
     padding: SPACING.xl,
     borderWidth: 1,
     borderColor: FIXED_COLORS.overlaySubtle,
-    borderRadius: RADIUS.sheet,
+    borderRadius: CORNER_RADIUS.sheet,
     backgroundColor: FIXED_COLORS.overlaySubtle,
   },
 });

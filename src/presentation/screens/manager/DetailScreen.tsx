@@ -9,7 +9,12 @@ import {
   OfflineBanner,
   Screen,
 } from '../../components';
-import { ICON_SIZE, type IconName, RADIUS, SPACING } from '../../constants';
+import {
+  ICON_SIZE,
+  type IconName,
+  CORNER_RADIUS,
+  SPACING,
+} from '../../constants';
 import { useLastVisibleValue } from '../../hooks/useLastVisibleValue';
 
 /** Leaves the screen once `item` is deleted, and keeps returning it during the transition. */
@@ -78,7 +83,7 @@ const styles = StyleSheet.create({
     height: 72,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: RADIUS.sheet,
+    borderRadius: CORNER_RADIUS.sheet,
   },
   title: { alignSelf: 'stretch', marginTop: SPACING.md },
   subtitle: { alignSelf: 'stretch' },

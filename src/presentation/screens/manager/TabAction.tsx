@@ -4,7 +4,7 @@ import {
   useWindowDimensions,
 } from 'react-native';
 import { Button, type ButtonVariant, IconButton } from '../../components';
-import { type IconName, TOUCH_TARGET } from '../../constants';
+import { type IconName, MIN_TOUCH_SIZE } from '../../constants';
 import { useIsOffline } from '../../hooks/useIsOffline';
 
 const MIN_LABELLED_WIDTH = 375;
@@ -44,5 +44,5 @@ export function TabAction({
 }
 
 const styles = StyleSheet.create({
-  spinner: { width: TOUCH_TARGET.phone },
+  spinner: { width: MIN_TOUCH_SIZE.phone },
 });

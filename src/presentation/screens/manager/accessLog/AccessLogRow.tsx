@@ -5,7 +5,7 @@ import type {
   UnlockMethod,
   UnlockResult,
 } from '../../../../domain/api';
-import { ListRow, type RowPosition, StatusChip } from '../../../components';
+import { ListRow, type RowPosition, Chip } from '../../../components';
 import type { IconName, Tone } from '../../../constants';
 import { useDateFormatter } from '../../../hooks/useDateFormatter';
 
@@ -71,7 +71,7 @@ export function AccessLogRow({ entry, position }: AccessLogRowProps) {
       title={describeActor(t, entry)}
       subtitle={joinParts([details, describeNotes(t, entry)], '\n')}
       trailing={
-        <StatusChip
+        <Chip
           label={t(`manager.accessLog.result.${entry.result}`)}
           tone={tone}
         />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import type { EntryPointSummary } from '../../../../domain/api';
 import { AppText, Banner, Button, GradientSurface } from '../../../components';
-import { RADIUS, SPACING } from '../../../constants';
+import { CORNER_RADIUS, SPACING } from '../../../constants';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { usePlatform } from '../../../hooks/usePlatform';
 import { FieldHint } from '../FieldHint';
@@ -84,7 +84,7 @@ export function ControllerCredential({
 }
 
 const styles = StyleSheet.create({
-  card: { padding: SPACING.lg, borderRadius: RADIUS.card },
+  card: { padding: SPACING.lg, borderRadius: CORNER_RADIUS.card },
   configuration: {
     fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }),
   },

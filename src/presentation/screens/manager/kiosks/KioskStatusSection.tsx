@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ManagedKiosk } from '../../../../domain/api';
-import { Banner, ListGroup, ListRow, StatusChip } from '../../../components';
+import { Banner, ListGroup, ListRow, Chip } from '../../../components';
 import { SPACING, type IconName } from '../../../constants';
 import { formatDuration } from '../../../i18n/dateFormatter';
 import { useToast } from '../../../providers/ToastProvider';
@@ -86,7 +86,7 @@ function PermissionRow({ name, icon, isAllowed }: PermissionRowProps) {
     <ListRow
       icon={icon}
       title={t(`kiosk.status.${name}`)}
-      trailing={<StatusChip label={t('kiosk.status.allowed')} tone="success" />}
+      trailing={<Chip label={t('kiosk.status.allowed')} tone="success" />}
     />
   ) : (
     <ListRow

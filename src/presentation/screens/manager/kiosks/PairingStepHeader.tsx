@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components';
-import { RADIUS, SPACING, type ThemeColors } from '../../../constants';
+import { CORNER_RADIUS, SPACING, type ThemeColors } from '../../../constants';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import { PAIRING_STEPS, type PairingStep } from './usePairingForm';
@@ -59,7 +59,7 @@ const createStyles = (colors: ThemeColors) =>
     segment: {
       flex: 1,
       height: 4,
-      borderRadius: RADIUS.full,
+      borderRadius: CORNER_RADIUS.full,
       backgroundColor: colors.borderStrong,
     },
     reachedSegment: { backgroundColor: colors.primary },

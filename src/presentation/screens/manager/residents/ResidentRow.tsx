@@ -7,9 +7,9 @@ import {
   ICON_TILE_SIZE,
   ListRow,
   type RowPosition,
-  StatusChip,
+  Chip,
 } from '../../../components';
-import { RADIUS, type ThemeColors, type Tone } from '../../../constants';
+import { CORNER_RADIUS, type ThemeColors, type Tone } from '../../../constants';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
 
 export const RESIDENT_STATUS_TONES: Record<ResidentStatus, Tone> = {
@@ -48,7 +48,7 @@ export function ResidentRow({
       }
       trailing={
         status !== 'active' && (
-          <StatusChip
+          <Chip
             label={t(`manager.residents.status.${status}`)}
             tone={RESIDENT_STATUS_TONES[status]}
           />
@@ -67,7 +67,7 @@ const createStyles = (colors: ThemeColors) =>
       height: ICON_TILE_SIZE,
       alignItems: 'center',
       justifyContent: 'center',
-      borderRadius: RADIUS.full,
+      borderRadius: CORNER_RADIUS.full,
       backgroundColor: colors.primarySurface,
     },
   });

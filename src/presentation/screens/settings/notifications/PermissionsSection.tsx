@@ -1,10 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import {
-  ListGroup,
-  ListRow,
-  SectionHeader,
-  StatusChip,
-} from '../../../components';
+import { ListGroup, ListRow, SectionHeader, Chip } from '../../../components';
 import { SETTING_ICONS } from './settingIcons';
 import { usePermissions } from './usePermissions';
 
@@ -29,7 +24,7 @@ export function PermissionsSection() {
               accessibilityHint={t('notifications.permissions.hint')}
               trailing={
                 statuses && (
-                  <StatusChip
+                  <Chip
                     label={t(`notifications.permissions.${name}.${status}`)}
                     tone={status === 'allowed' ? 'success' : 'warning'}
                   />

@@ -1,16 +1,16 @@
 import { StyleSheet, View } from 'react-native';
-import { RADIUS, SPACING, TONE_COLORS, type Tone } from '../constants';
+import { CORNER_RADIUS, SPACING, TONE_COLORS, type Tone } from '../constants';
 import { useTheme } from '../providers/ThemeProvider';
 import { AppText } from './AppText';
 import { BUTTON_COLORS } from './Button';
 
-interface StatusChipProps {
+interface ChipProps {
   label: string;
   /** `overlay` is for a chip on a gradient. */
   tone: Tone | 'overlay';
 }
 
-export function StatusChip({ label, tone }: StatusChipProps) {
+export function Chip({ label, tone }: ChipProps) {
   const { colors } = useTheme();
   const { foreground, background } =
     tone === 'overlay' ? BUTTON_COLORS.overlay : TONE_COLORS[tone];
@@ -27,6 +27,6 @@ const styles = StyleSheet.create({
   chip: {
     paddingHorizontal: 10,
     paddingVertical: SPACING.xs,
-    borderRadius: RADIUS.full,
+    borderRadius: CORNER_RADIUS.full,
   },
 });
