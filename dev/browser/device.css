@@ -41,8 +41,7 @@ textarea {
   z-index: 100000;
   pointer-events: none;
   /* Black over a light screen and white over a dark or dimmed one. */
-  --contrasting-backdrop: grayscale(1) brightness(0.7) invert(1)
-    contrast(100);
+  --contrasting-backdrop: grayscale(1) brightness(0.7) invert(1) contrast(100);
 }
 
 .status-bar {

@@ -1,6 +1,6 @@
 import pytest
-from tests.support.access_codes import CodesApi
 
+from tests.support.access_codes import CodesApi
 from tests.support.controllers import connect_fake_controller
 from tests.support.unlocks import build_unlock_payload, list_settled_events
 
