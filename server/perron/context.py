@@ -29,16 +29,20 @@ class AppContext:
         return self.gateways.clock
 
     @asynccontextmanager
-    async def begin(self) -> AsyncIterator["Transaction"]:
-        """Commit on exit, then publish. An exception rolls back and publishes nothing."""
-        async with self.database.create_session() as session:
+    async def begin(self, *, autocommit: bool = False) -> AsyncIterator["Transaction"]:
+        """Commit on exit, then publish. An exception rolls back and publishes nothing.
+
+        `autocommit` saves two round trips. It is only for one write that needs no row lock.
+        """
+        async with self.database.create_session(autocommit=autocommit) as session:
             transaction = Transaction(self, session)
             yield transaction
             await session.commit()
         await transaction.publish_pending_messages()
 
     def open_read_session(self) -> AsyncSession:
-        return self.database.create_read_session()
+        """Return a session for queries only, without the BEGIN and ROLLBACK round trips."""
+        return self.database.create_session(autocommit=True)
 
 
 class Transaction:

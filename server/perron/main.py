@@ -14,6 +14,8 @@ from perron.settings import Settings, load_settings
 from perron.worker import create_worker
 
 SHUTDOWN_MARGIN_SECONDS = 2
+# At the default of 700, every request starts collections that promote its own objects.
+GC_ALLOCATION_THRESHOLD = 20_000
 
 app = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 
@@ -48,6 +50,7 @@ def run_api() -> None:
     )
     # Objects created at import are never freed; scanning them lengthens every full collection.
     gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     drain_timeout_seconds = settings.unlock_timeout_seconds + SHUTDOWN_MARGIN_SECONDS
     DrainingServer(config, drain_timeout_seconds).run()
 

@@ -50,6 +50,7 @@ class Runtime:
 
     async def close_connections(self) -> None:
         await self.context.database.engine.dispose()
+        await self.publisher.signals.outbox.wait_until_sent()
         await self._redis.aclose()
 
 

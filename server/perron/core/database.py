@@ -47,9 +47,6 @@ class Database:
         event.listen(self.engine.sync_engine, "checkout", reject_closed_connection)
         self._autocommit_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
 
-    def create_session(self) -> AsyncSession:
-        return AsyncSession(self.engine, expire_on_commit=False)
-
-    def create_read_session(self) -> AsyncSession:
-        """Return a session for queries only, without the BEGIN and ROLLBACK round trips."""
-        return AsyncSession(self._autocommit_engine, autoflush=False)
+    def create_session(self, *, autocommit: bool) -> AsyncSession:
+        engine = self._autocommit_engine if autocommit else self.engine
+        return AsyncSession(engine, autoflush=not autocommit, expire_on_commit=False)

@@ -23,7 +23,7 @@ class SharedRedisManager(socketio.AsyncRedisManager):  # type: ignore[misc]  # U
         self._signals = signals
 
     async def _publish(self, data: object) -> None:
-        await self._signals.publish_to_channel(self.channel, json.dumps(data))
+        self._signals.outbox.queue_message(self.channel, json.dumps(data))
 
     def _listen(self) -> AsyncIterator[bytes]:
         return self._signals.receive_messages(self.channel)

@@ -10,6 +10,7 @@ from redis.asyncio import Redis
 from redis.exceptions import RedisError
 
 from perron.core.messaging import SignalHandler
+from perron.realtime.redis_outbox import RedisOutbox
 
 logger = structlog.stdlib.get_logger(__name__)
 
@@ -20,6 +21,7 @@ RESUBSCRIBED_TOPIC = "redis-resubscribed"
 
 class RedisSignalBus:
     def __init__(self, redis: Redis, key_prefix: str) -> None:
+        self.outbox = RedisOutbox(redis)
         self._redis = redis
         self._channel = f"{key_prefix}:signals"
         self._process_id = uuid4().hex
@@ -45,13 +47,7 @@ class RedisSignalBus:
 
     async def publish(self, topic: str, payload: str) -> None:
         await self._call_handlers(topic, payload)
-        await self.publish_to_channel(self._channel, json.dumps([self._process_id, topic, payload]))
-
-    async def publish_to_channel(self, channel: str, message: str) -> None:
-        try:
-            await self._redis.publish(channel, message)
-        except RedisError:
-            logger.warning("redis_publish_failed", channel=channel)
+        self.outbox.queue_message(self._channel, json.dumps([self._process_id, topic, payload]))
 
     async def receive_messages(self, channel: str) -> AsyncIterator[bytes]:
         """Yield the messages of `channel` forever, dispatching signals in the order received."""

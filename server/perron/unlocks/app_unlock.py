@@ -16,7 +16,7 @@ async def unlock_from_app(
     context: AppContext, caller: UserCaller, payload: UnlockPayload
 ) -> UnlockReply:
     not_found_error = NotFoundError(f"Entry point {payload.entry_point_id} not found")
-    async with context.begin() as transaction:
+    async with context.begin(autocommit=True) as transaction:
         entry_point = await find_row(transaction.session, EntryPoint, payload.entry_point_id)
         if entry_point is None:
             raise not_found_error

@@ -82,6 +82,7 @@ async def test_sign_out_unregisters_the_device_token(client, factory, resident):
             user_id=resident.user.id,
             session_id=resident.user_session.id,
             platform=resident.user_session.platform,
+            time_zone="America/Toronto",
         )
     )
 
