@@ -52,20 +52,28 @@ async def load_unit_ids_by_label_key(session: AsyncSession, building_id: UUID) -
     return {get_label_key(label): unit_id for label, unit_id in rows}
 
 
+async def _load_labels_by_key(session: AsyncSession, building_id: UUID) -> dict[str, str]:
+    # One array is several times cheaper to fetch than a row and an id for each unit.
+    statement = select(func.array_agg(Unit.label)).where(Unit.building_id == building_id)
+    labels = (await session.exec(statement)).one() or []
+    return {get_label_key(label): label for label in labels}
+
+
 async def get_or_create_unit_id(transaction: Transaction, building_id: UUID, label: str) -> UUID:
     """The caller holds the building's lock."""
-    unit_ids = await load_unit_ids_by_label_key(transaction.session, building_id)
-    if unit_id := unit_ids.get(get_label_key(label)):
-        return unit_id
-    require_unit_capacity(len(unit_ids) + 1)
+    labels = await _load_labels_by_key(transaction.session, building_id)
+    if stored_label := labels.get(get_label_key(label)):
+        statement = select(Unit.id).filter_by(building_id=building_id, label=stored_label)
+        return (await transaction.session.exec(statement)).one()
+    require_unit_capacity(len(labels) + 1)
     unit = Unit(building_id=building_id, label=label, directory_name=label)
     transaction.session.add(unit)
     await transaction.session.flush()
     return unit.id
 
 
-def _require_unique_label(unit: Unit, label: str, unit_ids: dict[str, UUID]) -> None:
-    if unit_ids.get(get_label_key(label), unit.id) != unit.id:
+def _require_unique_label(label: str, labels: dict[str, str], own_label: str | None) -> None:
+    if labels.get(get_label_key(label), own_label) != own_label:
         raise UnitLabelTakenError(f"A unit is already labelled {label!r}")
 
 
@@ -81,9 +89,9 @@ async def create_unit(context: AppContext, building_id: UUID, values: NewUnit) -
     unit = Unit(building_id=building_id, label=values.label, directory_name=values.directory_name)
     async with context.begin() as transaction:
         await lock_building(transaction, building_id)
-        unit_ids = await load_unit_ids_by_label_key(transaction.session, building_id)
-        _require_unique_label(unit, unit.label, unit_ids)
-        require_unit_capacity(len(unit_ids) + 1)
+        labels = await _load_labels_by_key(transaction.session, building_id)
+        _require_unique_label(unit.label, labels, own_label=None)
+        require_unit_capacity(len(labels) + 1)
         transaction.session.add(unit)
         emit_directory_update(transaction, building_id)
     return unit
@@ -95,8 +103,8 @@ async def update_unit(
     async with context.begin() as transaction:
         unit = await _lock_unit(transaction, building_id, unit_id)
         if changes.label is not None and changes.label != unit.label:
-            unit_ids = await load_unit_ids_by_label_key(transaction.session, building_id)
-            _require_unique_label(unit, changes.label, unit_ids)
+            labels = await _load_labels_by_key(transaction.session, building_id)
+            _require_unique_label(changes.label, labels, own_label=unit.label)
             resident_ids = await list_resident_ids(transaction.session, unit.id)
             transaction.emit(MembershipUpdateEvent(), *map(get_user_room, resident_ids))
         unit.sqlmodel_update(changes.model_dump(exclude_none=True, by_alias=False))
