@@ -13,8 +13,9 @@ test("Home shows a missed call with the kiosk's photo of the visitor", async ({
 
   await getButton(kiosk, 'Cancel').click();
 
+  // The time distinguishes the feed's row from the in-app banner.
   const photo = phone
-    .getByRole('button', { name: 'Missed call' })
+    .getByRole('button', { name: /^Missed call Front lobby \d/ })
     .locator('img');
   await expect(photo).not.toHaveJSProperty('naturalWidth', 0);
 });
