@@ -24,7 +24,7 @@ class RedisOutbox:
 
     async def wait_until_sent(self) -> None:
         if self._sender_task is not None:
-            await self._sender_task
+            await asyncio.shield(self._sender_task)
 
     async def _send_messages(self) -> None:
         while self._messages:

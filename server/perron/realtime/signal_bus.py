@@ -48,6 +48,8 @@ class RedisSignalBus:
     async def publish(self, topic: str, payload: str) -> None:
         await self._call_handlers(topic, payload)
         self.outbox.queue_message(self._channel, json.dumps([self._process_id, topic, payload]))
+        # The tasks that the handlers woke run meanwhile, ahead of the publisher's remaining work.
+        await self.outbox.wait_until_sent()
 
     async def receive_messages(self, channel: str) -> AsyncIterator[bytes]:
         """Yield the messages of `channel` forever, dispatching signals in the order received."""
