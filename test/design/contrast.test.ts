@@ -7,6 +7,7 @@ import {
 } from '../../src/presentation/constants';
 
 const WCAG_AA_TEXT_CONTRAST = 4.5;
+const WCAG_AA_CONTROL_CONTRAST = 3;
 
 function getRelativeLuminance(hexColor: string) {
   const [red, green, blue] = [1, 3, 5].map(offset => {
@@ -57,6 +58,12 @@ describe.each([
       expect(ratio).toBeGreaterThanOrEqual(WCAG_AA_TEXT_CONTRAST);
     },
   );
+
+  test('the thumb of an off switch meets WCAG AA on its track', () => {
+    const ratio = getContrastRatio(colors.textSecondary, colors.borderStrong);
+
+    expect(ratio).toBeGreaterThanOrEqual(WCAG_AA_CONTROL_CONTRAST);
+  });
 });
 
 test.each(['featured', 'success', 'kiosk', 'kioskDoorOpen'] as const)(

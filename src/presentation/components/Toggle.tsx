@@ -63,7 +63,7 @@ const createStyles = (colors: ThemeColors) =>
       width: 22,
       height: 22,
       borderRadius: CORNER_RADIUS.full,
-      backgroundColor: colors.white,
+      backgroundColor: colors.textSecondary,
     },
     checkedThumb: { backgroundColor: colors.onPrimary },
   });
