@@ -28,8 +28,11 @@ def reject_closed_connection(connection: AdaptedConnection, *_pool_state: object
 
 class Database:
     def __init__(self, database_url: str, pool_size: int) -> None:
-        self.engine = create_async_engine(
+        # Most checkouts are single statements, so pooled connections rest in autocommit mode.
+        self._autocommit_engine = create_async_engine(
             parse_database_url(database_url),
+            isolation_level="AUTOCOMMIT",
+            skip_autocommit_rollback=True,
             pool_size=pool_size,
             max_overflow=0,
             # Reusing the latest connection keeps its prepared statements in use.
@@ -44,8 +47,8 @@ class Database:
                 "options": "-c timezone=UTC",
             },
         )
-        event.listen(self.engine.sync_engine, "checkout", reject_closed_connection)
-        self._autocommit_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
+        event.listen(self._autocommit_engine.sync_engine, "checkout", reject_closed_connection)
+        self.engine = self._autocommit_engine.execution_options(isolation_level="READ COMMITTED")
 
     def create_session(self, *, autocommit: bool) -> AsyncSession:
         engine = self._autocommit_engine if autocommit else self.engine
