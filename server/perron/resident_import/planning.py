@@ -1,7 +1,6 @@
 """The decision of what each row of an import does. An import only ever adds."""
 
 from dataclasses import dataclass
-from uuid import UUID
 
 from perron.resident_import.schemas import (
     ImportAction,
@@ -20,9 +19,10 @@ from perron.units.rules import get_label_key
 class Directory:
     """A building's units, and the residents that the file names, before the import."""
 
-    unit_ids_by_label_key: dict[str, UUID]
-    unit_ids_by_email: dict[str, UUID]
+    labels_by_key: dict[str, str]
+    labels_by_email: dict[str, str]
     removed_emails: set[str]
+    resident_count: int
 
 
 def build_plan(
@@ -33,11 +33,11 @@ def build_plan(
     rows_by_new_label_key: dict[str, list[ResidentRow]] = {}
     for row in rows:
         label_key = get_label_key(row.unit_label)
-        unit_id = directory.unit_ids_by_label_key.get(label_key)
-        action = _choose_action(row.email, unit_id, directory, invited_emails)
+        stored_label = directory.labels_by_key.get(label_key)
+        action = _choose_action(row.email, stored_label, directory, invited_emails)
         if row.email and action == ImportAction.INVITE:
             invited_emails.add(row.email)
-        if unit_id is None and action in (ImportAction.INVITE, ImportAction.ADD_UNIT):
+        if stored_label is None and action in (ImportAction.INVITE, ImportAction.ADD_UNIT):
             rows_by_new_label_key.setdefault(label_key, []).append(row)
         planned_rows.append(
             ImportRow(
@@ -48,7 +48,7 @@ def build_plan(
                 email=row.email,
             )
         )
-    problems = [*cell_problems, *iterate_conflicts(rows, directory.unit_ids_by_label_key)]
+    problems = [*cell_problems, *iterate_conflicts(rows, directory.labels_by_key)]
     return ImportPlan(
         new_units=[_build_unit(unit_rows) for unit_rows in rows_by_new_label_key.values()],
         rows=planned_rows,
@@ -57,18 +57,18 @@ def build_plan(
 
 
 def _choose_action(
-    email: str | None, unit_id: UUID | None, directory: Directory, invited_emails: set[str]
+    email: str | None, stored_label: str | None, directory: Directory, invited_emails: set[str]
 ) -> ImportAction:
     """Skip moved and removed residents, so that an old file cannot undo a manager's decision."""
     if email is None:
-        return ImportAction.ADD_UNIT if unit_id is None else ImportAction.SKIP_NO_EMAIL
+        return ImportAction.ADD_UNIT if stored_label is None else ImportAction.SKIP_NO_EMAIL
     if email in directory.removed_emails:
         return ImportAction.SKIP_REMOVED
     if email in invited_emails:
         return ImportAction.SKIP_EXISTING
-    if email not in directory.unit_ids_by_email:
+    if email not in directory.labels_by_email:
         return ImportAction.INVITE
-    if directory.unit_ids_by_email[email] == unit_id:
+    if directory.labels_by_email[email] == stored_label:
         return ImportAction.SKIP_EXISTING
     return ImportAction.SKIP_OTHER_UNIT
 

@@ -46,13 +46,8 @@ async def list_units(context: AppContext, building_id: UUID) -> list[UnitSummary
     return sorted(summaries, key=lambda unit: (get_natural_sort_key(unit.label), unit.label))
 
 
-async def load_unit_ids_by_label_key(session: AsyncSession, building_id: UUID) -> dict[str, UUID]:
+async def load_labels_by_key(session: AsyncSession, building_id: UUID) -> dict[str, str]:
     """Labels are compared here because PostgreSQL's `lower` depends on the database's locale."""
-    rows = await session.exec(select(Unit.label, Unit.id).where(Unit.building_id == building_id))
-    return {get_label_key(label): unit_id for label, unit_id in rows}
-
-
-async def _load_labels_by_key(session: AsyncSession, building_id: UUID) -> dict[str, str]:
     # One array is several times cheaper to fetch than a row and an id for each unit.
     statement = select(func.array_agg(Unit.label)).where(Unit.building_id == building_id)
     labels = (await session.exec(statement)).one() or []
@@ -61,7 +56,7 @@ async def _load_labels_by_key(session: AsyncSession, building_id: UUID) -> dict[
 
 async def get_or_create_unit_id(transaction: Transaction, building_id: UUID, label: str) -> UUID:
     """The caller holds the building's lock."""
-    labels = await _load_labels_by_key(transaction.session, building_id)
+    labels = await load_labels_by_key(transaction.session, building_id)
     if stored_label := labels.get(get_label_key(label)):
         statement = select(Unit.id).filter_by(building_id=building_id, label=stored_label)
         return (await transaction.session.exec(statement)).one()
@@ -89,7 +84,7 @@ async def create_unit(context: AppContext, building_id: UUID, values: NewUnit) -
     unit = Unit(building_id=building_id, label=values.label, directory_name=values.directory_name)
     async with context.begin() as transaction:
         await lock_building(transaction, building_id)
-        labels = await _load_labels_by_key(transaction.session, building_id)
+        labels = await load_labels_by_key(transaction.session, building_id)
         _require_unique_label(unit.label, labels, own_label=None)
         require_unit_capacity(len(labels) + 1)
         transaction.session.add(unit)
@@ -103,7 +98,7 @@ async def update_unit(
     async with context.begin() as transaction:
         unit = await _lock_unit(transaction, building_id, unit_id)
         if changes.label is not None and changes.label != unit.label:
-            labels = await _load_labels_by_key(transaction.session, building_id)
+            labels = await load_labels_by_key(transaction.session, building_id)
             _require_unique_label(changes.label, labels, own_label=unit.label)
             resident_ids = await list_resident_ids(transaction.session, unit.id)
             transaction.emit(MembershipUpdateEvent(), *map(get_user_room, resident_ids))
