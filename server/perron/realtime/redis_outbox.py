@@ -15,24 +15,26 @@ class RedisOutbox:
     def __init__(self, redis: Redis) -> None:
         self._redis = redis
         self._messages: list[tuple[str, str]] = []
-        self._sender_task: asyncio.Task[None] | None = None
+        self._latest_write: asyncio.Task[None] | None = None
 
     def queue_message(self, channel: str, message: str) -> None:
+        if not self._messages:
+            self._latest_write = asyncio.create_task(self._write_batch(self._latest_write))
         self._messages.append((channel, message))
-        if self._sender_task is None or self._sender_task.done():
-            self._sender_task = asyncio.create_task(self._send_messages())
 
     async def wait_until_sent(self) -> None:
-        if self._sender_task is not None:
-            await asyncio.shield(self._sender_task)
+        """Wait for the messages queued so far, and not for later ones."""
+        if self._latest_write is not None:
+            await asyncio.wait([self._latest_write])
 
-    async def _send_messages(self) -> None:
-        while self._messages:
-            batch, self._messages = self._messages, []
-            pipeline = self._redis.pipeline(transaction=False)
-            for channel, message in batch:
-                pipeline.publish(channel, message)
-            try:
-                await pipeline.execute()
-            except RedisError:
-                logger.warning("redis_publish_failed", message_count=len(batch))
+    async def _write_batch(self, previous_write: asyncio.Task[None] | None) -> None:
+        if previous_write is not None and not previous_write.done():
+            await asyncio.wait([previous_write])
+        batch, self._messages = self._messages, []
+        pipeline = self._redis.pipeline(transaction=False)
+        for channel, message in batch:
+            pipeline.publish(channel, message)
+        try:
+            await pipeline.execute()
+        except RedisError:
+            logger.warning("redis_publish_failed", message_count=len(batch))
