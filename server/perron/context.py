@@ -7,6 +7,7 @@ from functools import partial
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from perron.core.background_tasks import BackgroundTasks
 from perron.core.clock import Clock
 from perron.core.database import Database
 from perron.core.messaging import EventPublisher, Job, ServerEvent, SignalBus
@@ -23,6 +24,7 @@ class AppContext:
     events: EventPublisher
     signals: SignalBus
     rate_limiter: RateLimiter
+    background_tasks: BackgroundTasks
 
     @property
     def clock(self) -> Clock:

@@ -8,6 +8,7 @@ from redis.asyncio.retry import Retry
 from redis.backoff import NoBackoff
 
 from perron.context import AppContext
+from perron.core.background_tasks import BackgroundTasks
 from perron.core.database import Database
 from perron.core.rate_limits import RateLimiter
 from perron.gateways import Gateways
@@ -46,9 +47,11 @@ class Runtime:
             events=self.publisher,
             signals=signals,
             rate_limiter=RateLimiter(self._redis, settings.redis_key_prefix),
+            background_tasks=BackgroundTasks(),
         )
 
     async def close_connections(self) -> None:
+        await self.context.background_tasks.wait_for_tasks()
         await self.context.database.engine.dispose()
         await self.publisher.signals.outbox.wait_until_sent()
         await self._redis.aclose()

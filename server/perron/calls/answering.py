@@ -2,6 +2,7 @@
 
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlmodel import col, select, update
 
 from perron.auth.callers import UserCaller
@@ -24,57 +25,68 @@ from perron.realtime import rooms
 from perron.realtime.events import FeedUpdateEvent
 from perron.unlocks.notices import notify_visitor_activity
 
+# One conditional update, so that simultaneous answers have one winner.
+_CLAIM_CALL = (
+    update(Call)
+    .where(
+        col(Call.id) == bindparam("call_id"),
+        col(Call.unit_id).in_(bindparam("unit_ids")),
+        col(Call.state) == CallState.RINGING,
+        col(Call.deadline_at) > bindparam("now"),
+    )
+    .values(
+        state=CallState.CONNECTED,
+        answered_by=bindparam("user_id"),
+        answered_by_name=bindparam("display_name"),
+        answering_session_id=bindparam("session_id"),
+        answered_at=bindparam("now"),
+        deadline_at=bindparam("deadline"),
+    )
+    .returning(Call)
+    .execution_options(synchronize_session=False)
+)
+
 
 async def answer_call(context: AppContext, caller: UserCaller, call_id: UUID) -> CallAnswerReply:
-    async with context.begin() as transaction:
-        call = await _claim_call(transaction, caller, call_id)
-        if call is not None:
-            await _announce_answer(transaction, call)
+    """The reply lets the device send audio, so it does not wait for the others to be told."""
+    call = await _claim_call(context, caller, call_id)
     if call is None:
         call = await _load_previous_claim(context, caller, call_id)
     else:
+        context.background_tasks.start_task(_announce_answer(context, call))
         CALL_ANSWER_SECONDS.observe((context.clock.get_time() - call.started_at).total_seconds())
     return CallAnswerReply(remaining_ms=get_remaining_ms(context, call))
 
 
-async def _claim_call(transaction: Transaction, caller: UserCaller, call_id: UUID) -> Call | None:
-    """Take the call in one conditional update, so that simultaneous answers have one winner."""
-    context = transaction.context
-    now = context.clock.get_time()
-    result = await transaction.session.exec(
-        update(Call)
-        .where(
-            col(Call.id) == call_id,
-            col(Call.unit_id).in_(list_unit_ids(caller)),
-            col(Call.state) == CallState.RINGING,
-            col(Call.deadline_at) > now,
-        )
-        .values(
-            state=CallState.CONNECTED,
-            answered_by=caller.user.id,
-            answered_by_name=caller.user.display_name,
-            answering_session_id=caller.user_session.id,
-            answered_at=now,
-            deadline_at=context.clock.get_time_after(context.settings.max_call_seconds),
-        )
-        .returning(Call)
-    )
-    return result.scalar_one_or_none()
+async def _claim_call(context: AppContext, caller: UserCaller, call_id: UUID) -> Call | None:
+    parameters = {
+        "call_id": call_id,
+        "unit_ids": list_unit_ids(caller),
+        "user_id": caller.user.id,
+        "display_name": caller.user.display_name,
+        "session_id": caller.user_session.id,
+        "now": context.clock.get_time(),
+        "deadline": context.clock.get_time_after(context.settings.max_call_seconds),
+    }
+    async with context.begin(autocommit=True) as transaction:
+        result = await transaction.session.exec(_CLAIM_CALL, params=parameters)
+        return result.scalar_one_or_none()
 
 
-async def _announce_answer(transaction: Transaction, call: Call) -> None:
-    context = transaction.context
+async def _announce_answer(context: AppContext, call: Call) -> None:
+    # The kiosk sends audio on this event, so it precedes the queries below.
     if call.kiosk_id is not None:
         event = CallAnsweredEvent(call=build_kiosk_call(context, call))
-        transaction.emit(event, rooms.get_kiosk_room(call.kiosk_id))
-    callee_ids = await list_callee_ids(transaction.session, call)
-    user_rooms = [rooms.get_user_room(user_id) for user_id in callee_ids]
-    transaction.emit(CallTakenEvent(call_id=call.id), *user_rooms)
-    transaction.emit(FeedUpdateEvent(building_id=call.building_id), *user_rooms)
-    transaction.enqueue(ExpireCallJob(call_id=call.id), context.settings.max_call_seconds)
-    await notify_visitor_activity(
-        transaction, call.entry_point_id, call.deadline_at - context.clock.get_time()
-    )
+        await context.events.emit(event, [rooms.get_kiosk_room(call.kiosk_id)])
+    async with context.begin(autocommit=True) as transaction:
+        callee_ids = await list_callee_ids(transaction.session, call)
+        user_rooms = [rooms.get_user_room(user_id) for user_id in callee_ids]
+        transaction.emit(CallTakenEvent(call_id=call.id), *user_rooms)
+        transaction.emit(FeedUpdateEvent(building_id=call.building_id), *user_rooms)
+        transaction.enqueue(ExpireCallJob(call_id=call.id), context.settings.max_call_seconds)
+        await notify_visitor_activity(
+            transaction, call.entry_point_id, call.deadline_at - context.clock.get_time()
+        )
 
 
 async def _load_previous_claim(context: AppContext, caller: UserCaller, call_id: UUID) -> Call:
