@@ -1,4 +1,6 @@
-"""Caller loaders for socket handlers. Each checks the peer in the database again."""
+"""Caller loaders for socket handlers, which check the peer in the database again."""
+
+from uuid import UUID
 
 from perron.auth.callers import ControllerCaller, KioskCaller, UserCaller
 from perron.auth.device_authentication import authenticate_controller, authenticate_kiosk
@@ -11,6 +13,12 @@ from perron.realtime.socket_router import PeerKind, SocketPeer
 def _require_kind(peer: SocketPeer, expected_kind: PeerKind) -> None:
     if peer.kind != expected_kind:
         raise ForbiddenError(f"A {peer.kind} cannot send this event")
+
+
+async def get_session_id(_context: AppContext, peer: SocketPeer) -> UUID:
+    """For a handler that checks the session in a query of its own."""
+    _require_kind(peer, PeerKind.USER)
+    return peer.id
 
 
 async def load_user_caller(context: AppContext, peer: SocketPeer) -> UserCaller:

@@ -1,8 +1,10 @@
 """Loading of the signed-in user, with session and memberships checked in the database."""
 
+from collections.abc import Sequence
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam
+from sqlalchemy import Row, and_, bindparam
 from sqlmodel import col, select, update
 
 from perron.auth.callers import Member, UserCaller
@@ -16,9 +18,10 @@ from perron.models.user import User
 from perron.models.user_session import SessionEndReason, UserSession
 
 # Built once, because it runs for every request and socket event.
-_SELECT_CALLER = (
-    select(UserSession, User, Membership, Building)
-    .add_columns(Unit)
+SELECT_CALLER: Any = (  # SQLModel types at most four columns.
+    select(UserSession, User, Building, Unit)
+    .add_columns(col(Membership.role), col(Membership.assigned_at))
+    .select_from(UserSession)
     .join(User, col(User.id) == UserSession.user_id)
     .outerjoin(
         Membership,
@@ -32,23 +35,28 @@ _SELECT_CALLER = (
 
 async def load_session_caller(context: AppContext, session_id: UUID) -> UserCaller:
     async with context.open_read_session() as session:
-        rows = (await session.exec(_SELECT_CALLER, params={"session_id": session_id})).all()  # type: ignore[call-overload]  # SQLModel types at most four entities.
+        result = await session.exec(SELECT_CALLER, params={"session_id": session_id})
+        return build_user_caller(result.all())
+
+
+def build_user_caller(rows: Sequence[Row[Any]]) -> UserCaller:
+    """Convert the rows of `SELECT_CALLER`. Raise `SessionEndedError` unless the session is open."""
     if not rows:
         raise SessionEndedError(SessionEndReason.EXPIRED)
-    user_session, user = rows[0][:2]
+    user_session, user = rows[0].UserSession, rows[0].User
     if user_session.end_reason is not None:
         raise SessionEndedError(user_session.end_reason)
 
     members: dict[UUID, Member] = {}
-    for _, _, membership, building, unit in rows:
-        if membership is None:
+    for row in rows:
+        if row.Building is None:
             continue
-        member = members.setdefault(building.id, Member(user, building))
-        if membership.role == MembershipRole.MANAGER:
+        member = members.setdefault(row.Building.id, Member(user, row.Building))
+        if row.role == MembershipRole.MANAGER:
             member.is_manager = True
         else:
-            member.unit = unit
-            member.unit_assigned_at = membership.assigned_at
+            member.unit = row.Unit
+            member.unit_assigned_at = row.assigned_at
     return UserCaller(user, user_session, members)
 
 
