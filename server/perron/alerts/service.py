@@ -3,13 +3,11 @@
 from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import col
-
 from perron.alerts.audiences import list_audience_rooms
 from perron.alerts.schemas import AlertNewEvent, AlertUpdateEvent, SnapshotRequestEvent
 from perron.alerts.serialization import serialize_alert
 from perron.context import Transaction
+from perron.core.rows import get_row, insert_new_row
 from perron.devices.notifications import push_alert
 from perron.models.access_code import AccessCode
 from perron.models.alert import Alert, AlertAudience, AlertSeverity, AlertType, AnomalyKind
@@ -106,13 +104,10 @@ async def _insert_and_publish(transaction: Transaction, alert: Alert, call: Call
     session = transaction.session
     if alert.anomaly_kind not in EQUIPMENT_KINDS and alert.created_at < alert.at + SNAPSHOT_WINDOW:
         alert.snapshot_due_at = alert.at + SNAPSHOT_WINDOW
-    inserted = await session.exec(
-        insert(Alert).values(alert.model_dump()).on_conflict_do_nothing().returning(col(Alert.id))
-    )
-    if inserted.first() is None:
+    if not await insert_new_row(session, alert):
         return
 
-    building = await session.get_one(Building, alert.building_id)
+    building = await get_row(session, Building, alert.building_id)
     transaction.emit(
         AlertNewEvent(alert=serialize_alert(transaction.context, alert, call, building.timezone)),
         *await list_audience_rooms(session, alert),

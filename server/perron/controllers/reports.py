@@ -14,12 +14,13 @@ from perron.controllers.schemas import (
     OfflineEntryReport,
 )
 from perron.core.clock import from_epoch_ms
+from perron.core.rows import insert_new_row
 from perron.models.access_code import AccessCode
 from perron.models.alert import AnomalyKind
 from perron.models.entry_point import EntryPoint
 from perron.models.unlock_event import UnlockMethod, UnlockReason
 from perron.unlocks.code_uses import adjust_code_uses
-from perron.unlocks.outcomes import announce_outcome, insert_event
+from perron.unlocks.outcomes import announce_outcome
 from perron.unlocks.requests import UnlockRequest, build_event
 
 # With these the controller did not check the code, so the entry was not a guess.
@@ -63,7 +64,7 @@ async def record_offline_entry(
         )
         event = build_event(request, reason, occurred_at)
         event.was_offline = True
-        if not await insert_event(transaction, event):
+        if not await insert_new_row(transaction.session, event):
             return
 
         if reason is None and access_code:

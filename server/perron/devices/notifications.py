@@ -3,23 +3,20 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlmodel import col
-
 from perron.context import Transaction
 from perron.devices import texts
 from perron.devices.dispatch import Notification, dispatch_notification, uses_relay
 from perron.devices.do_not_disturb import hold_back_arrival
-from perron.devices.recipients import Recipient, build_alert_condition, list_recipients
+from perron.devices.recipients import list_alert_recipients, list_call_recipients
 from perron.devices.schemas import NotificationCategory, SendCallPushJob
 from perron.models.alert import Alert, AlertType
-from perron.models.device_token import DeviceToken
 
 
 async def push_incoming_call(
     transaction: Transaction, user_ids: Collection[UUID], *, call_id: UUID
 ) -> None:
     """Wake the iPhones of `user_ids`. Other devices ring on the `call:ring` event alone."""
-    for device, _ in await _list_call_recipients(transaction, user_ids):
+    for device, _ in await list_call_recipients(transaction.session, user_ids):
         if uses_relay(transaction.context, device):
             transaction.enqueue(SendCallPushJob(device_id=device.id, call_id=call_id))
 
@@ -38,26 +35,16 @@ async def push_missed_call(
         building_id=building_id,
         alert_id=alert_id,
     )
-    recipients = await _list_call_recipients(transaction, user_ids)
+    recipients = await list_call_recipients(transaction.session, user_ids)
     dispatch_notification(transaction, recipients, notification)
 
 
 async def push_alert(transaction: Transaction, alert: Alert) -> None:
     """Notify the audience of `alert`, subject to each device's toggles and do-not-disturb."""
-    recipients = await list_recipients(transaction.session, build_alert_condition(alert))
+    recipients = await list_alert_recipients(transaction.session, alert)
     if alert.type is AlertType.ARRIVAL:
         recipients = await hold_back_arrival(transaction, recipients, alert.building_id)
     dispatch_notification(transaction, recipients, _build_alert_notification(alert))
-
-
-async def _list_call_recipients(
-    transaction: Transaction, user_ids: Collection[UUID]
-) -> list[Recipient]:
-    return await list_recipients(
-        transaction.session,
-        col(DeviceToken.user_id).in_(user_ids),
-        col(DeviceToken.calls).is_(True),
-    )
 
 
 def _build_alert_notification(alert: Alert) -> Notification:

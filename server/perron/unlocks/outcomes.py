@@ -1,8 +1,5 @@
 """Changes to an access log row, and what follows from each."""
 
-from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import col
-
 from perron.auth.members import list_resident_ids
 from perron.context import Transaction
 from perron.models.unlock_event import UnlockEvent, UnlockReason
@@ -10,15 +7,6 @@ from perron.realtime import rooms
 from perron.realtime.events import FeedUpdateEvent
 from perron.unlocks.code_uses import adjust_code_uses, announce_code_opening
 from perron.unlocks.requests import get_result
-
-_INSERT_EVENT = insert(UnlockEvent).on_conflict_do_nothing().returning(col(UnlockEvent.id))
-
-
-async def insert_event(transaction: Transaction, event: UnlockEvent) -> bool:
-    """Insert `event`. Return False if its id is already logged."""
-    connection = await transaction.session.connection()
-    result = await connection.execute(_INSERT_EVENT, event.model_dump())
-    return result.first() is not None
 
 
 async def settle_event(

@@ -11,11 +11,12 @@ from perron.context import AppContext, Transaction
 from perron.core.clock import to_epoch_ms
 from perron.core.errors import ConflictError
 from perron.core.metrics import UNLOCKS
+from perron.core.rows import insert_new_row
 from perron.models.unlock_event import UnlockEvent, UnlockMethod, UnlockReason
 from perron.realtime.rooms import get_controller_room
 from perron.unlocks.code_uses import adjust_code_uses
 from perron.unlocks.notices import notify_visitor_activity
-from perron.unlocks.outcomes import announce_outcome, insert_event
+from perron.unlocks.outcomes import announce_outcome
 from perron.unlocks.requests import UnlockRequest, build_event, get_result
 from perron.unlocks.schemas import UnlockCommandEvent, UnlockReply
 from perron.unlocks.waiting import OutcomeQueue, subscribe_to_outcome, wait_for_outcome
@@ -115,7 +116,7 @@ def _find_refusal_reason(context: AppContext, request: UnlockRequest) -> UnlockR
 async def _store_event(
     transaction: Transaction, event: UnlockEvent, controller_id: UUID | None
 ) -> RecordedRequest:
-    if await insert_event(transaction, event):
+    if await insert_new_row(transaction.session, event):
         if event.method == UnlockMethod.CODE:
             await notify_visitor_activity(transaction, event.entry_point_id)
         return RecordedRequest(event, controller_id)
