@@ -32,6 +32,13 @@ SELECT_CALLER: Any = (  # SQLModel types at most four columns.
     .where(col(UserSession.id) == bindparam("session_id"))
 )
 
+CALLER_UNITS = (
+    SELECT_CALLER.with_only_columns(UserSession.user_id, User.display_name, Membership.unit_id)
+    .where(col(UserSession.end_reason).is_(None))
+    .subquery()
+)
+"""The units of the open session `session_id`, for a write that authorizes its own caller."""
+
 
 async def load_session_caller(context: AppContext, session_id: UUID) -> UserCaller:
     async with context.open_read_session() as session:

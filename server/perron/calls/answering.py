@@ -6,12 +6,12 @@ from sqlalchemy import bindparam
 from sqlmodel import col, select, update
 
 from perron.auth.callers import UserCaller
+from perron.auth.user_authentication import CALLER_UNITS, load_session_caller
 from perron.calls.errors import CallEndedError, CallTakenError
 from perron.calls.events import CallAnsweredEvent, CallDeclinedEvent, CallEndedEvent, CallTakenEvent
 from perron.calls.participants import (
     list_callee_ids,
     list_ringing_user_ids,
-    list_unit_ids,
     load_call,
 )
 from perron.calls.schemas import CallAnswerReply, ExpireCallJob
@@ -30,14 +30,14 @@ _CLAIM_CALL = (
     update(Call)
     .where(
         col(Call.id) == bindparam("call_id"),
-        col(Call.unit_id).in_(bindparam("unit_ids")),
+        col(Call.unit_id) == CALLER_UNITS.c.unit_id,
         col(Call.state) == CallState.RINGING,
         col(Call.deadline_at) > bindparam("now"),
     )
     .values(
         state=CallState.CONNECTED,
-        answered_by=bindparam("user_id"),
-        answered_by_name=bindparam("display_name"),
+        answered_by=CALLER_UNITS.c.user_id,
+        answered_by_name=CALLER_UNITS.c.display_name,
         answering_session_id=bindparam("session_id"),
         answered_at=bindparam("now"),
         deadline_at=bindparam("deadline"),
@@ -47,24 +47,21 @@ _CLAIM_CALL = (
 )
 
 
-async def answer_call(context: AppContext, caller: UserCaller, call_id: UUID) -> CallAnswerReply:
+async def answer_call(context: AppContext, session_id: UUID, call_id: UUID) -> CallAnswerReply:
     """The reply lets the device send audio, so it does not wait for the others to be told."""
-    call = await _claim_call(context, caller, call_id)
+    call = await _claim_call(context, session_id, call_id)
     if call is None:
-        call = await _load_previous_claim(context, caller, call_id)
+        call = await _load_previous_claim(context, session_id, call_id)
     else:
         context.background_tasks.start_task(_announce_answer(context, call))
         CALL_ANSWER_SECONDS.observe((context.clock.get_time() - call.started_at).total_seconds())
     return CallAnswerReply(remaining_ms=get_remaining_ms(context, call))
 
 
-async def _claim_call(context: AppContext, caller: UserCaller, call_id: UUID) -> Call | None:
+async def _claim_call(context: AppContext, session_id: UUID, call_id: UUID) -> Call | None:
     parameters = {
         "call_id": call_id,
-        "unit_ids": list_unit_ids(caller),
-        "user_id": caller.user.id,
-        "display_name": caller.user.display_name,
-        "session_id": caller.user_session.id,
+        "session_id": session_id,
         "now": context.clock.get_time(),
         "deadline": context.clock.get_time_after(context.settings.max_call_seconds),
     }
@@ -89,14 +86,15 @@ async def _announce_answer(context: AppContext, call: Call) -> None:
         )
 
 
-async def _load_previous_claim(context: AppContext, caller: UserCaller, call_id: UUID) -> Call:
+async def _load_previous_claim(context: AppContext, session_id: UUID, call_id: UUID) -> Call:
     """Accept a retry by the device that won, whose first reply was lost. Refuse the others."""
+    caller = await load_session_caller(context, session_id)
     await expire_overdue_calls(context, col(Call.id) == call_id)
     async with context.open_read_session() as session:
         call = await load_call(session, caller, call_id)
     if call.state != CallState.CONNECTED:
         raise CallEndedError(f"Call {call_id} has ended")
-    if call.answering_session_id != caller.user_session.id:
+    if call.answering_session_id != session_id:
         raise CallTakenError(f"Call {call_id} was answered on another device")
     return call
 

@@ -1,5 +1,8 @@
+from uuid import UUID
+
 from perron.auth.callers import KioskCaller, UserCaller
 from perron.auth.socket_callers import (
+    get_session_id,
     load_kiosk_caller,
     load_user_caller,
     load_user_or_kiosk_caller,
@@ -38,11 +41,11 @@ async def relay_signal(
     return EmptyPayload()
 
 
-@socket_router.on_event("call:answer", load_user_caller)
+@socket_router.on_event("call:answer", get_session_id)
 async def answer_call(
-    context: AppContext, caller: UserCaller, payload: CallReference
+    context: AppContext, session_id: UUID, payload: CallReference
 ) -> CallAnswerReply:
-    return await answering.answer_call(context, caller, payload.call_id)
+    return await answering.answer_call(context, session_id, payload.call_id)
 
 
 @socket_router.on_event("call:decline", load_user_caller)

@@ -4,6 +4,7 @@ from dataclasses import dataclass
 from enum import StrEnum, auto
 
 from perron.models.membership import MembershipStatus
+from perron.models.user_session import SessionEndReason
 from tests.support.access_codes import CodesApi
 from tests.support.alerts import create_code_arrival, upload_snapshot
 from tests.support.calls import start_call
@@ -20,6 +21,8 @@ class Role(StrEnum):
     """A manager and resident of another building."""
     REMOVED_MEMBER = auto()
     """A former resident of the same unit, whose session and socket are still open."""
+    SIGNED_OUT = auto()
+    """Another device of the resident, whose session has ended while its socket is still open."""
     MANAGER = auto()
     KIOSK = auto()
     OTHER_KIOSK = auto()
@@ -46,6 +49,7 @@ async def create_scenario(factory, client, connect_socket, socket_roles=()):
         Role.OTHER_UNIT: await factory.create_resident(building),
         Role.OTHER_BUILDING: await factory.create_resident(other_building),
         Role.REMOVED_MEMBER: await factory.create_resident(building, resident.unit),
+        Role.SIGNED_OUT: await factory.sign_in_user(resident.user),
         Role.MANAGER: await factory.create_manager(building),
         Role.KIOSK: await factory.create_kiosk(entry_point),
         Role.OTHER_KIOSK: await factory.create_kiosk(
@@ -60,6 +64,11 @@ async def create_scenario(factory, client, connect_socket, socket_roles=()):
     sockets = {role: await connect_socket(logins[role]) for role in connected_roles}
     await factory.update_row(
         logins[Role.REMOVED_MEMBER].membership, status=MembershipStatus.REMOVED
+    )
+    await factory.update_row(
+        logins[Role.SIGNED_OUT].user_session,
+        ended_at=factory.context.clock.get_time(),
+        end_reason=SessionEndReason.SIGNED_OUT_REMOTELY,
     )
 
     alert = await create_code_arrival(factory, entry_point, resident)

@@ -13,7 +13,7 @@ ROUTES = {route.name: route for router in HTTP_ROUTERS for route in router.route
 NESTED_ROUTE_NAMES = [name for name, route in ROUTES.items() if route.path.count("{") == 2]
 DEVICE_ROUTE_NAMES = {"update_notification_preferences", "schedule_test_ring"}
 REFUSAL_STATUSES = {401, 403, 404}
-REFUSAL_CODES = {"unauthorized", "forbidden", "not_found", "unit_unavailable"}
+REFUSAL_CODES = {"unauthorized", "session_ended", "forbidden", "not_found", "unit_unavailable"}
 
 
 @pytest.fixture

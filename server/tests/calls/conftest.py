@@ -29,6 +29,7 @@ async def ringing_call(kiosk_socket, resident_socket, roommate_socket, resident)
 
 
 @pytest.fixture
-async def connected_call(ringing_call, resident_socket):
+async def connected_call(context, ringing_call, resident_socket):
     await resident_socket.request_data("call:answer", ringing_call)
+    await context.background_tasks.wait_for_tasks()
     return ringing_call

@@ -28,6 +28,16 @@ async def test_the_ring_job_leaves_an_answered_call_alone(
     assert (await load_call_row(factory, connected_call)).state == CallState.CONNECTED
 
 
+async def test_the_job_ends_a_connected_call_after_five_minutes(
+    context, factory, gateways, clock, connected_call
+):
+    clock.advance(seconds=300)
+
+    await gateways.jobs.run_jobs(context, max_delay_seconds=300)
+
+    assert (await load_call_row(factory, connected_call)).end_reason == "time_limit"
+
+
 async def test_the_sweep_ends_a_connected_call_after_five_minutes(
     context, factory, clock, connected_call
 ):
