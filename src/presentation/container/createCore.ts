@@ -1,5 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 import { createQueryCache } from '../../data/queryCache';
+import { createRefetchQueue } from '../../data/refetchQueue';
 import { createServerConnection } from '../../data/serverConnection';
 import { createSessionCredentials } from '../../data/sessionCredentials';
 import { createTokenStorage } from '../../data/tokenStorage';
@@ -36,6 +37,7 @@ export function createCore(platform: Platform) {
     client,
     socket,
     queryClient,
+    refetchQueue: createRefetchQueue(queryClient),
     settingsStore,
     i18n: createAppI18n(device, settingsStore),
     session: createSession({ credentials, queryCache, settingsStore, socket }),

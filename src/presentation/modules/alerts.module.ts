@@ -17,6 +17,7 @@ export function createAlertsModule({
   client,
   platform,
   queryClient,
+  refetchQueue,
   session,
   socket,
 }: Core) {
@@ -42,9 +43,7 @@ export function createAlertsModule({
   }
 
   function refetchAlerts({ buildingId }: { buildingId: string }) {
-    return queryClient.invalidateQueries({
-      queryKey: getBuildingKey(buildingId),
-    });
+    refetchQueue.requestRefetch(getBuildingKey(buildingId));
   }
 
   socket.on('alert:new', ({ alert }) => refetchAlerts(alert));

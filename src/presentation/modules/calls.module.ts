@@ -20,7 +20,7 @@ function waitUntilRestored({ store }: Core['session']): Promise<void> {
 }
 
 export function createCallsModule(
-  { platform, client, socket, session, i18n, onStop }: Core,
+  { platform, client, socket, session, i18n, refetchQueue, onStop }: Core,
   isRingingEnabled: () => boolean,
 ) {
   const service = createCallsService(client, socket);
@@ -33,7 +33,11 @@ export function createCallsModule(
     keyPins,
     waitForSession: () => waitUntilRestored(session).then(isSignedIn),
     isRingingEnabled: () => isSignedIn() && isRingingEnabled(),
-    onChange: store.getState().showCall,
+    onChange(call) {
+      // The call screen covers the lists, and refetching them would delay its video and audio.
+      refetchQueue.setPaused(call.phase !== 'ended');
+      store.getState().showCall(call);
+    },
     buildAlert: call => ({
       callId: call.callId,
       title: call.kioskName,

@@ -6,6 +6,7 @@ import type { Core } from '../container/createCore';
 export function createHomeModule({
   client,
   queryClient,
+  refetchQueue,
   settingsStore,
   socket,
 }: Core) {
@@ -21,8 +22,7 @@ export function createHomeModule({
       queryKey: ['feed', buildingId],
       queryFn: () => service.listFeedItems(buildingId),
     });
-  const invalidateFeeds = () =>
-    queryClient.invalidateQueries({ queryKey: ['feed'] });
+  const refetchFeeds = () => refetchQueue.requestRefetch(['feed']);
 
   function applyEntryUpdate({
     buildingId,
@@ -50,9 +50,9 @@ export function createHomeModule({
   }
 
   socket.on('entry:update', applyEntryUpdate);
-  socket.on('feed:update', invalidateFeeds);
-  socket.on('alert:new', invalidateFeeds);
-  socket.on('alert:update', invalidateFeeds);
+  socket.on('feed:update', refetchFeeds);
+  socket.on('alert:new', refetchFeeds);
+  socket.on('alert:update', refetchFeeds);
 
   return {
     getEntryPointsQuery,

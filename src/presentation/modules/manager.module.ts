@@ -6,7 +6,12 @@ import type { Core } from '../container/createCore';
 // These lists reach megabytes, which the stored cache would have to parse at every launch.
 const IN_MEMORY = { isPersisted: false };
 
-export function createManagerModule({ client, queryClient, socket }: Core) {
+export function createManagerModule({
+  client,
+  queryClient,
+  refetchQueue,
+  socket,
+}: Core) {
   const invalidateKey = (queryKey: QueryKey) =>
     queryClient.invalidateQueries({ queryKey });
 
@@ -74,7 +79,7 @@ export function createManagerModule({ client, queryClient, socket }: Core) {
     invalidateKey(['directory', buildingId]),
   );
   socket.on('feed:update', ({ buildingId }) =>
-    invalidateKey(['accessLog', buildingId]),
+    refetchQueue.requestRefetch(['accessLog', buildingId]),
   );
 
   return { createConsole };
