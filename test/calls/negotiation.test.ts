@@ -9,10 +9,18 @@ async function createOfferer() {
     onRemoteVideo: jest.fn(),
     onStateChange: jest.fn(),
   });
-  const negotiation = new Negotiation(connection, jest.fn());
+  const sendMessage = jest.fn();
+  const negotiation = new Negotiation(connection, sendMessage);
   await negotiation.sendOffer();
-  return { connection, negotiation };
+  return { connection, negotiation, sendMessage };
 }
+
+test('an offer requests 10 ms audio packets', async () => {
+  const { sendMessage } = await createOfferer();
+
+  const [offer] = sendMessage.mock.lastCall;
+  expect(offer.sdp).toContain('opus/48000/2\r\na=ptime:10\r\n');
+});
 
 test('a candidate that precedes its answer is applied after it', async () => {
   const { connection, negotiation } = await createOfferer();

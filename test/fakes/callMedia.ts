@@ -49,7 +49,10 @@ export class FakePeerConnection implements PeerConnection {
 
   async setLocalDescription() {
     const type = this.remoteDescription?.type === 'offer' ? 'answer' : 'offer';
-    this.localDescription = { type, sdp: `v=0 a=fingerprint:${type}` };
+    this.localDescription = {
+      type,
+      sdp: `v=0\r\na=rtpmap:111 opus/48000/2\r\na=fingerprint:${type}\r\n`,
+    };
     if (type === 'answer') {
       this.handlers.onStateChange('connected');
     }

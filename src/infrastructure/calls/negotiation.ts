@@ -5,6 +5,17 @@ import type {
 } from '../../domain/platform/callMedia';
 import type { SignallingMessage } from './signallingChannel';
 
+/** Opus fills a packet before sending it, so its default of 20 ms delays every word by that much. */
+const AUDIO_PACKET_DURATION_MS = 10;
+
+/** Adds the receiver's `ptime` preference (RFC 7587), for which WebRTC has no API. */
+function requestShortAudioPackets(sdp: string): string {
+  return sdp.replace(
+    /^a=rtpmap:\d+ opus\/.*\r\n/m,
+    `$&a=ptime:${AUDIO_PACKET_DURATION_MS}\r\n`,
+  );
+}
+
 /**
  * The offer/answer exchange of one connection. Only the resident's device offers, so offers
  * never collide, and a new offer recovers from any lost message. Calls must not overlap.
@@ -76,7 +87,11 @@ export class Negotiation {
     await this.connection.setLocalDescription();
     const sdp = this.connection.localDescription?.sdp;
     if (sdp) {
-      this.sendMessage({ type, negotiationId: this.currentId, sdp });
+      this.sendMessage({
+        type,
+        negotiationId: this.currentId,
+        sdp: requestShortAudioPackets(sdp),
+      });
     }
   }
 

@@ -41,7 +41,7 @@ export class PeerSession {
   private isClosed = false;
   private operations: Promise<unknown> = Promise.resolve();
   private cancelLossTimeout: Unsubscribe | null = null;
-  private readonly localTracks = new Map<string, MediaTrack | null>();
+  private readonly localTracks = new Map<MediaKind, MediaTrack | null>();
   private readonly channel: SignallingChannel;
   private readonly connection: PeerConnection;
   private readonly negotiation: Negotiation;
@@ -106,7 +106,7 @@ export class PeerSession {
       return;
     }
     this.localTracks.set(kind, track);
-    this.attachLocalTracks().catch(ignoreRecoverableError);
+    this.attachLocalTrack(kind).catch(ignoreRecoverableError);
     if (kind === 'video' && this.isConnected) {
       this.sendCameraState();
     }
@@ -151,13 +151,17 @@ export class PeerSession {
   }
 
   private async attachLocalTracks() {
-    await Promise.all(
-      this.connection.getTransceivers().map(({ sender, receiver }) => {
-        const track =
-          receiver.track && this.localTracks.get(receiver.track.kind);
-        return sender.replaceTrack(track ?? null);
-      }),
-    );
+    await Promise.all([
+      this.attachLocalTrack('audio'),
+      this.attachLocalTrack('video'),
+    ]);
+  }
+
+  private async attachLocalTrack(kind: MediaKind) {
+    await this.connection
+      .getTransceivers()
+      .find(({ receiver }) => receiver.track?.kind === kind)
+      ?.sender.replaceTrack(this.localTracks.get(kind) ?? null);
   }
 
   private setConnected(isConnected: boolean) {
