@@ -3,7 +3,7 @@ import type { KioskDeviceReport } from '../../domain/api';
 import type { Unsubscribe } from '../../domain/platform/subscription';
 import type { Platform } from '../platform';
 
-const HEARTBEAT_INTERVAL_MS = 5000;
+export const HEARTBEAT_INTERVAL_MS = 5000;
 
 export async function readDeviceReport({
   kioskLock,
