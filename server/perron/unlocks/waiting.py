@@ -7,6 +7,7 @@ from datetime import datetime
 from uuid import UUID
 
 from perron.context import AppContext
+from perron.core.error_mapping import OUTAGE_ERRORS
 from perron.models.unlock_event import UnlockEvent, UnlockReason
 from perron.unlocks.outcomes import settle_event
 
@@ -46,10 +47,14 @@ async def wait_for_outcome(
         with suppress(TimeoutError):
             async with asyncio.timeout(min(remaining_seconds, ROW_POLL_INTERVAL_SECONDS)):
                 return await outcomes.get()
-        async with context.open_read_session() as session:
-            event = await session.get_one(UnlockEvent, event_id)
-        if event.pending_until is None:
-            return event.reason
+        # The command is still valid during a database outage, so the wait must continue.
+        with suppress(*OUTAGE_ERRORS):
+            async with context.open_read_session() as session:
+                event = await session.get_one(UnlockEvent, event_id)
+            if event.pending_until is None:
+                return event.reason
+    if not outcomes.empty():
+        return outcomes.get_nowait()
     return await settle_timeout(context, event_id)
 
 
