@@ -3,10 +3,12 @@
 import asyncio
 import json
 from collections.abc import AsyncIterator, Callable
+from typing import Any
 from uuid import uuid4
 
 import structlog
 from redis.asyncio import Redis
+from redis.asyncio.client import PubSub
 from redis.exceptions import RedisError
 
 from perron.core.messaging import SignalHandler
@@ -15,8 +17,19 @@ from perron.realtime.redis_outbox import RedisOutbox
 logger = structlog.stdlib.get_logger(__name__)
 
 RESUBSCRIBE_DELAY_SECONDS = 0.25
-READ_TIMEOUT_SECONDS = 1
+READ_TIMEOUT_SECONDS = 3
 RESUBSCRIBED_TOPIC = "redis-resubscribed"
+
+
+async def _read_message(pubsub: PubSub) -> dict[str, Any]:
+    """Return a message or a pong. The client's own health check never waits for its reply."""
+    message: dict[str, Any] | None = await pubsub.get_message(timeout=READ_TIMEOUT_SECONDS)
+    if message is None:
+        await pubsub.ping()
+        message = await pubsub.get_message(timeout=READ_TIMEOUT_SECONDS)
+    if message is None:
+        raise RedisError(f"Redis did not answer a ping in {READ_TIMEOUT_SECONDS} s")
+    return message
 
 
 class RedisSignalBus:
@@ -69,10 +82,7 @@ class RedisSignalBus:
         async with self._redis.pubsub() as pubsub:
             await pubsub.subscribe(channel, self._channel)
             while True:
-                # A read that times out lets the client run its health check.
-                message = await pubsub.get_message(timeout=READ_TIMEOUT_SECONDS)
-                if message is None:
-                    continue
+                message = await _read_message(pubsub)
                 is_signal_channel = message["channel"] == self._channel.encode()
                 if message["type"] == "message" and not is_signal_channel:
                     yield message["data"]
