@@ -7,9 +7,12 @@ from email.utils import formatdate, make_msgid, parseaddr
 from typing import Protocol
 
 import aiosmtplib
+import structlog
 
 from perron.core.errors import ServiceUnavailableError
 from perron.settings import Settings
+
+logger = structlog.stdlib.get_logger(__name__)
 
 
 class EmailUnavailableError(ServiceUnavailableError):
@@ -48,7 +51,13 @@ class SmtpEmailSender:
                     start_tls=settings.smtp_security == "starttls",
                 )
         except (aiosmtplib.SMTPException, OSError) as error:
-            raise EmailUnavailableError(f"SMTP delivery failed: {type(error).__name__}") from error
+            # The error's text is omitted, because it can quote the recipient.
+            logger.warning(
+                "smtp_delivery_failed",
+                error_type=type(error).__name__,
+                smtp_status=getattr(error, "code", None),
+            )
+            raise EmailUnavailableError("SMTP delivery failed") from error
 
     def _build_message(self, email: OutgoingEmail) -> EmailMessage:
         _, sender_address = parseaddr(self._settings.email_sender)

@@ -68,8 +68,8 @@ async def _lease_invitation(context: AppContext) -> tuple[Membership, OutgoingEm
 async def _send_email(context: AppContext, membership: Membership, email: OutgoingEmail) -> bool:
     try:
         await context.gateways.email.send(email)
-    except EmailUnavailableError as error:
-        logger.warning("invitation_not_sent", membership_id=str(membership.id), error=str(error))
+    except EmailUnavailableError:
+        logger.warning("invitation_not_sent", membership_id=str(membership.id))
         return False
     return True
 
