@@ -9,6 +9,7 @@ import typer
 from pydantic import TypeAdapter, ValidationError
 from sqlalchemy.exc import OperationalError
 
+from perron.access_codes.revocation import revoke_building_codes
 from perron.buildings import service as buildings
 from perron.buildings.schemas import BuildingTimeZone, NewBuilding
 from perron.context import AppContext
@@ -27,9 +28,11 @@ app = typer.Typer(help="Onboard buildings.", no_args_is_help=True, pretty_except
 buildings_app = typer.Typer(help="Create and list buildings.", no_args_is_help=True)
 managers_app = typer.Typer(help="Add and remove a building's managers.", no_args_is_help=True)
 residents_app = typer.Typer(help="Import a building's residents.", no_args_is_help=True)
+codes_app = typer.Typer(help="Revoke guest codes.", no_args_is_help=True)
 app.add_typer(buildings_app, name="buildings")
 app.add_typer(managers_app, name="managers")
 app.add_typer(residents_app, name="residents")
+app.add_typer(codes_app, name="codes")
 
 
 def create_validator(adapter: TypeAdapter[str]) -> Callable[[str], str]:
@@ -161,4 +164,16 @@ def import_residents(
         typer.echo("Dry run: nothing was imported." if is_dry_run else "Imported.")
 
     content = file.read_bytes()
+    run_with_context(run_command)
+
+
+@codes_app.command("revoke-all")
+def revoke_all_codes() -> None:
+    """Revoke the guest codes of every building. A restored backup makes spent ones valid again."""
+
+    async def run_command(context: AppContext) -> None:
+        for building in await buildings.list_buildings(context):
+            await revoke_building_codes(context, building.id)
+        typer.echo("Revoked every guest code.")
+
     run_with_context(run_command)

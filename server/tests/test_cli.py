@@ -6,6 +6,7 @@ from typer.testing import CliRunner
 from perron import cli
 from perron.models.building import Building
 from perron.models.unit import Unit
+from tests.support.access_codes import CodesApi
 
 CREATE_ARGUMENTS = [
     *("buildings", "create", "--name", "Le Bouleau", "--language", "fr"),
@@ -136,3 +137,12 @@ async def test_import_prints_each_problem_and_fails(run_cli, building, csv_path)
 
     assert result.exit_code == 1
     assert result.stderr == "Row 2: 'emile@' is not one email address\nNothing was imported.\n"
+
+
+async def test_revoke_all_revokes_an_active_code(run_cli, client, resident, entry_point):
+    codes = CodesApi(client, resident, entry_point)
+    code = await codes.create_code()
+
+    await run_cli("codes", "revoke-all")
+
+    assert (await codes.get_code(code))["status"] == "revoked"

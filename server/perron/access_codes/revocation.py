@@ -1,4 +1,4 @@
-"""Revocation by a code's owner, and when a member or an entry point is removed."""
+"""Revocation by a code's owner or the provider, and when a member or entry point is removed."""
 
 from uuid import UUID
 
@@ -32,6 +32,12 @@ async def revoke_code(context: AppContext, member: Member, code_id: UUID) -> Acc
 async def revoke_member_codes(transaction: Transaction, building_id: UUID, user_id: UUID) -> None:
     await lock_building_codes(transaction.session, building_id)
     await _revoke_matching_codes(transaction, build_owner_condition(building_id, user_id))
+
+
+async def revoke_building_codes(context: AppContext, building_id: UUID) -> None:
+    async with context.begin() as transaction:
+        await lock_building_codes(transaction.session, building_id)
+        await _revoke_matching_codes(transaction, col(AccessCode.building_id) == building_id)
 
 
 async def remove_entry_point_from_codes(transaction: Transaction, entry_point: EntryPoint) -> None:

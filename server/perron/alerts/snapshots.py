@@ -1,6 +1,7 @@
 """Upload and download of alert snapshots."""
 
 import asyncio
+import re
 from uuid import UUID
 
 from sqlmodel import col, select
@@ -14,6 +15,8 @@ from perron.auth.callers import KioskCaller, Member
 from perron.context import AppContext
 from perron.core.errors import NotFoundError
 from perron.models.alert import Alert
+
+SNAPSHOT_KEY_PATTERN = re.compile(r"[0-9a-f-]{36}/[0-9a-f-]{36}\.jpg")
 
 
 async def save_snapshot(

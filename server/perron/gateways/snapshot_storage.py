@@ -1,6 +1,7 @@
 """Snapshot files in a directory (`file://`) or in S3-compatible storage (`s3://`)."""
 
 from contextlib import suppress
+from datetime import datetime
 from urllib.parse import urlsplit
 
 from obstore.exceptions import BaseError
@@ -35,3 +36,11 @@ class SnapshotStorage:
     async def delete_file(self, key: str) -> None:
         with suppress(FileNotFoundError):
             await self._store.delete_async(key)
+
+    async def list_keys(self, written_before: datetime) -> list[str]:
+        return [
+            file["path"]
+            async for files in self._store.list()
+            for file in files
+            if file["last_modified"] < written_before
+        ]

@@ -1,9 +1,10 @@
 """Deletion of snapshots, log rows and sign-in records that are past their retention period."""
 
-from datetime import timedelta
+from datetime import datetime, timedelta
 
 from sqlmodel import col, delete, select, update
 
+from perron.alerts.snapshots import SNAPSHOT_KEY_PATTERN
 from perron.context import AppContext
 from perron.models.access_code import AccessCode
 from perron.models.alert import Alert
@@ -16,11 +17,14 @@ from perron.models.user_session import UserSession
 SNAPSHOT_BATCH_SIZE = 500
 
 
+def _get_snapshot_cutoff(context: AppContext) -> datetime:
+    return context.clock.get_time() - timedelta(days=context.settings.snapshot_retention_days)
+
+
 async def delete_expired_snapshots(context: AppContext) -> None:
-    cutoff = context.clock.get_time() - timedelta(days=context.settings.snapshot_retention_days)
     select_batch = (
         select(Alert.id, Alert.snapshot_key)
-        .where(col(Alert.snapshot_key).is_not(None), Alert.at < cutoff)
+        .where(col(Alert.snapshot_key).is_not(None), Alert.at < _get_snapshot_cutoff(context))
         .limit(SNAPSHOT_BATCH_SIZE)
     )
     while True:
@@ -37,6 +41,15 @@ async def delete_expired_snapshots(context: AppContext) -> None:
                 .where(col(Alert.id).in_(keys_by_alert_id))
                 .values(snapshot_key=None, is_snapshot_stored=False)
             )
+
+
+async def delete_orphaned_snapshots(context: AppContext) -> None:
+    """Delete expired files by their own age, since a restored backup lacks the later alerts."""
+    storage = context.gateways.snapshots
+    for key in await storage.list_keys(written_before=_get_snapshot_cutoff(context)):
+        # The directory or bucket may hold other files too.
+        if SNAPSHOT_KEY_PATTERN.fullmatch(key):
+            await storage.delete_file(key)
 
 
 async def delete_expired_activity(context: AppContext) -> None:

@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 import pytest
 
 from perron.models.access_code import AccessCode
@@ -23,6 +25,27 @@ async def test_snapshot_is_kept_for_thirty_days(
 
     assert len(list(tmp_path.rglob("*.jpg"))) == expected_file_count
     assert (await factory.reload_row(alert)).is_snapshot_stored == bool(expected_file_count)
+
+
+@pytest.mark.parametrize(("age_days", "expected_file_count"), [(29, 1), (31, 0)])
+async def test_snapshot_without_an_alert_is_kept_for_thirty_days(
+    context, clock, gateways, tmp_path, age_days, expected_file_count
+):
+    await gateways.snapshots.write_file(f"{uuid4()}/{uuid4()}.jpg", b"image")
+    clock.advance(days=age_days)
+
+    await service.delete_orphaned_snapshots(context)
+
+    assert len(list(tmp_path.rglob("*.jpg"))) == expected_file_count
+
+
+async def test_unrelated_file_in_the_snapshot_storage_is_kept(context, clock, gateways):
+    await gateways.snapshots.write_file("brochure/lobby.jpg", b"image")
+    clock.advance(days=31)
+
+    await service.delete_orphaned_snapshots(context)
+
+    assert await gateways.snapshots.read_file("brochure/lobby.jpg") == b"image"
 
 
 @pytest.mark.parametrize(("age_days", "expected_row_count"), [(364, 1), (366, 0)])
