@@ -43,7 +43,11 @@ class Runtime:
         self.context = AppContext(
             settings=settings,
             gateways=gateways,
-            database=Database(settings.database_url, settings.database_pool_size),
+            database=Database(
+                settings.database_url,
+                settings.database_pool_size,
+                settings.database_lock_timeout_seconds,
+            ),
             events=self.publisher,
             signals=signals,
             rate_limiter=RateLimiter(self._redis, settings.redis_key_prefix),

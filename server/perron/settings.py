@@ -1,48 +1,22 @@
 """Server configuration, read from environment variables of the same names in upper case."""
 
-from typing import Annotated, Literal, Self
+from typing import Literal, Self
 
-from pydantic import (
-    AfterValidator,
-    BeforeValidator,
-    Field,
-    PositiveFloat,
-    PositiveInt,
-    SecretStr,
-    ValidationError,
-    model_validator,
-)
-from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+from pydantic import Field, PositiveFloat, PositiveInt, SecretStr, ValidationError, model_validator
+from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from perron.core.rate_limits import RateLimit
-
-MIN_SECRET_LENGTH = 32
-MIN_SECRET_DISTINCT_CHARACTERS = 10
-PLACEHOLDER_MARKERS = ("change", "example", "placeholder", "replace")
-
-
-def reject_weak_secret(secret: SecretStr) -> SecretStr:
-    value = secret.get_secret_value()
-    if (
-        len(value) < MIN_SECRET_LENGTH
-        or len(set(value)) < MIN_SECRET_DISTINCT_CHARACTERS
-        or any(marker in value.lower() for marker in PLACEHOLDER_MARKERS)
-    ):
-        raise ValueError(
-            f"must be at least {MIN_SECRET_LENGTH} random characters, "
-            "such as the output of `openssl rand -hex 32`"
-        )
-    return secret
-
-
-def split_commas(value: object) -> object:
-    if isinstance(value, str):
-        return [item.strip() for item in value.split(",") if item.strip()]
-    return value
-
-
-StrongSecret = Annotated[SecretStr, AfterValidator(reject_weak_secret)]
-CommaSeparated = Annotated[list[str], NoDecode, BeforeValidator(split_commas)]
+from perron.core.setting_types import (
+    CommaSeparated,
+    DatabaseUrl,
+    HttpUrl,
+    Network,
+    RedisUrl,
+    Sender,
+    StorageUrl,
+    StrongSecret,
+    TurnUrl,
+)
 
 
 class Settings(BaseSettings):
@@ -51,17 +25,18 @@ class Settings(BaseSettings):
 
     # Connections
     secret_key: StrongSecret
-    database_url: str = Field(repr=False)
+    database_url: DatabaseUrl = Field(repr=False)
     database_pool_size: PositiveInt = 10
-    redis_url: str = Field(repr=False)
+    database_lock_timeout_seconds: PositiveFloat = 8
+    redis_url: RedisUrl = Field(repr=False)
     redis_key_prefix: str = "perron"
-    cors_origins: CommaSeparated = []
+    cors_origins: CommaSeparated[str] = []
     log_level: Literal["debug", "info", "warning", "error"] = "info"
 
     # Listening addresses
     api_host: str = "127.0.0.1"
     api_port: PositiveInt = 8000
-    trusted_proxies: CommaSeparated = ["127.0.0.1"]
+    trusted_proxies: CommaSeparated[Network] = ["127.0.0.1"]
     metrics_host: str = "127.0.0.1"
     metrics_port: PositiveInt | None = None
 
@@ -77,7 +52,7 @@ class Settings(BaseSettings):
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
     smtp_timeout_seconds: PositiveFloat = 8
-    email_sender: str
+    email_sender: Sender
 
     # Sign-in and sessions
     sign_in_code_lifetime_seconds: PositiveFloat = 600
@@ -93,6 +68,7 @@ class Settings(BaseSettings):
     door_open_seconds: PositiveFloat = 5
     socket_ping_interval_seconds: PositiveFloat = 20
     socket_ping_timeout_seconds: PositiveFloat = 10
+    peer_check_interval_seconds: PositiveFloat = 300
     heartbeat_interval_seconds: PositiveFloat = 5
     presence_timeout_seconds: PositiveFloat = 14
     presence_sweep_interval_seconds: PositiveFloat = 3
@@ -102,7 +78,7 @@ class Settings(BaseSettings):
     ring_timeout_seconds: PositiveFloat = 60
     max_call_seconds: PositiveFloat = 300
     peer_loss_timeout_seconds: PositiveFloat = 15
-    turn_urls: CommaSeparated = []
+    turn_urls: CommaSeparated[TurnUrl] = []
     turn_secret: StrongSecret | None = None
     turn_credential_lifetime_seconds: PositiveInt = 900
 
@@ -120,14 +96,14 @@ class Settings(BaseSettings):
     pairing_attempt_rate_limit: RateLimit = "10 per 15 minutes"
 
     # Snapshots and retention
-    snapshot_storage_url: str = Field(default="file:///var/lib/perron/snapshots", repr=False)
+    snapshot_storage_url: StorageUrl = Field(default="file:///var/lib/perron/snapshots", repr=False)
     max_snapshot_bytes: PositiveInt = 2 * 1024 * 1024
     max_snapshot_pixels: PositiveInt = 9_000_000
     snapshot_retention_days: PositiveInt = 30
     log_retention_days: PositiveInt = 365
 
     # Push
-    push_relay_url: str | None = Field(default=None, repr=False)
+    push_relay_url: HttpUrl | None = Field(default=None, repr=False)
     push_relay_timeout_seconds: PositiveFloat = 5
     push_ios_topic: str = "ca.perron.app"
 
@@ -144,7 +120,7 @@ def load_settings() -> Settings:
         return Settings()
     except ValidationError as error:
         lines = [
-            " ".join([*(str(name).upper() for name in problem["loc"]), f"({problem['msg']})"])
+            " ".join([*(str(name).upper() for name in problem["loc"][:1]), f"({problem['msg']})"])
             for problem in error.errors()
         ]
         raise SystemExit("\n".join(f"Invalid setting: {line}" for line in lines)) from error

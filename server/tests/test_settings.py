@@ -46,6 +46,23 @@ def test_weak_secret_key_is_refused(secret_key):
         create_development_settings(secret_key=secret_key)
 
 
+@pytest.mark.parametrize(
+    ("name", "value"),
+    [
+        ("database_url", "localhost/perron"),
+        ("redis_url", "localhost:6379"),
+        ("snapshot_storage_url", "/var/lib/perron"),
+        ("push_relay_url", "relay"),
+        ("turn_urls", "turn.example.com:3478"),
+        ("email_sender", "Perron"),
+        ("trusted_proxies", "172.28.0.1/24"),
+    ],
+)
+def test_malformed_address_is_refused_by_name(name, value):
+    with pytest.raises(ValidationError, match=name):
+        create_development_settings(**{name: value})
+
+
 def test_turn_urls_require_a_turn_secret():
     with pytest.raises(ValidationError, match="TURN_SECRET"):
         create_development_settings(turn_urls="turn:127.0.0.1:3478")

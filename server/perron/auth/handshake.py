@@ -10,7 +10,7 @@ from perron.auth.device_authentication import (
     authenticate_kiosk,
 )
 from perron.auth.schemas import HandshakeAuth
-from perron.auth.user_authentication import authenticate_access_token
+from perron.auth.user_authentication import authenticate_access_token, load_session_caller
 from perron.context import AppContext
 from perron.core.errors import UnauthorizedError
 from perron.realtime import rooms
@@ -54,3 +54,15 @@ async def authenticate_handshake(
     user_caller = await authenticate_access_token(context, token)
     peer = SocketPeer(PeerKind.USER, user_caller.user_session.id, socket_id)
     return peer, _list_user_rooms(user_caller)
+
+
+async def load_peer_rooms(context: AppContext, peer: SocketPeer) -> list[str]:
+    """Return the rooms that a new handshake of `peer` would join."""
+    match peer.kind:
+        case PeerKind.USER:
+            return _list_user_rooms(await load_session_caller(context, peer.id))
+        case PeerKind.KIOSK:
+            return _list_kiosk_rooms(await authenticate_kiosk(context, peer.id))
+        case PeerKind.CONTROLLER:
+            await authenticate_controller(context, peer.id)
+            return [rooms.get_controller_room(peer.id)]

@@ -1,7 +1,8 @@
-"""Work that follows a request, and that the reply does not wait for."""
+"""Work that no request waits for."""
 
 import asyncio
-from collections.abc import Awaitable
+from collections.abc import AsyncIterator, Awaitable, Coroutine
+from contextlib import asynccontextmanager
 
 from perron.core.error_mapping import to_perron_error
 
@@ -26,3 +27,14 @@ async def _run_and_log_error(operation: Awaitable[None]) -> None:
         await operation
     except Exception as error:  # noqa: BLE001 - No caller remains to receive the error.
         to_perron_error(error)
+
+
+@asynccontextmanager
+async def run_until_exit(loop: Coroutine[object, object, object]) -> AsyncIterator[None]:
+    """Run the endless coroutine `loop` as a task, and cancel it when the block exits."""
+    task = asyncio.create_task(loop)
+    try:
+        yield
+    finally:
+        task.cancel()
+        await asyncio.wait([task])

@@ -9,6 +9,8 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 CONNECT_TIMEOUT_SECONDS = 5
 KEEPALIVE_IDLE_SECONDS = 10
+# Releases the locks of a process that froze or lost its network inside a transaction.
+IDLE_TRANSACTION_TIMEOUT_SECONDS = 30
 
 
 def parse_database_url(database_url: str) -> URL:
@@ -27,7 +29,7 @@ def reject_closed_connection(connection: AdaptedConnection, *_pool_state: object
 
 
 class Database:
-    def __init__(self, database_url: str, pool_size: int) -> None:
+    def __init__(self, database_url: str, pool_size: int, lock_timeout_seconds: float) -> None:
         # Most checkouts are single statements, so pooled connections rest in autocommit mode.
         self._autocommit_engine = create_async_engine(
             parse_database_url(database_url),
@@ -44,7 +46,10 @@ class Database:
                 "connect_timeout": CONNECT_TIMEOUT_SECONDS,
                 "tcp_user_timeout": CONNECT_TIMEOUT_SECONDS * 1000,
                 "keepalives_idle": KEEPALIVE_IDLE_SECONDS,
-                "options": "-c timezone=UTC",
+                "options": (
+                    f"-c timezone=UTC -c lock_timeout={lock_timeout_seconds}s "
+                    f"-c idle_in_transaction_session_timeout={IDLE_TRANSACTION_TIMEOUT_SECONDS}s"
+                ),
             },
         )
         event.listen(self._autocommit_engine.sync_engine, "checkout", reject_closed_connection)

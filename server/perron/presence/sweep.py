@@ -1,8 +1,6 @@
 """Detection of silent devices. Every API process runs it, so it needs no worker."""
 
 import asyncio
-from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
 from typing import NoReturn
 
 import structlog
@@ -17,16 +15,6 @@ from perron.presence.kiosks import mark_kiosks_offline
 logger = structlog.stdlib.get_logger(__name__)
 
 
-@asynccontextmanager
-async def run_presence_sweep(context: AppContext) -> AsyncIterator[None]:
-    task = asyncio.create_task(_repeat_sweep(context))
-    try:
-        yield
-    finally:
-        task.cancel()
-        await asyncio.wait([task])
-
-
 async def mark_silent_devices_offline(context: AppContext) -> None:
     """Covers the devices whose socket never reported closing, as when its API process died."""
     cutoff = context.clock.get_time_after(-context.settings.presence_timeout_seconds)
@@ -34,7 +22,7 @@ async def mark_silent_devices_offline(context: AppContext) -> None:
     await mark_kiosks_offline(context, last_seen_before=cutoff)
 
 
-async def _repeat_sweep(context: AppContext) -> NoReturn:
+async def repeat_presence_sweep(context: AppContext) -> NoReturn:
     while True:
         await asyncio.sleep(context.settings.presence_sweep_interval_seconds)
         try:

@@ -10,6 +10,7 @@ from perron.realtime.socket_router import SocketPeer
 @dataclass(slots=True)
 class SocketConnection:
     peer: SocketPeer
+    rooms: list[str]
     window_started_at: float = 0
     window_event_count: int = 0
 

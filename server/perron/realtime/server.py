@@ -3,6 +3,7 @@
 import asyncio
 from collections.abc import AsyncIterator, Awaitable, Callable, Sequence
 from contextlib import asynccontextmanager, suppress
+from typing import NoReturn
 
 import socketio
 from pydantic import ValidationError
@@ -15,6 +16,7 @@ from perron.core.request_log import UNKNOWN_OPERATION, RequestLog
 from perron.core.schemas import WireModel
 from perron.realtime.connection import SocketConnection
 from perron.realtime.events import StateStaleEvent
+from perron.realtime.peer_checks import RoomLoader, repeat_peer_checks
 from perron.realtime.publisher import CLOSE_SOCKETS_TOPIC, NAMESPACE, SocketEventPublisher
 from perron.realtime.signal_bus import RESUBSCRIBED_TOPIC
 from perron.realtime.socket_router import SocketPeer, SocketRouter
@@ -79,6 +81,9 @@ class SocketServer:
             self._server.manager.thread.cancel()
             await asyncio.wait([self._server.manager.thread])
 
+    async def repeat_peer_checks(self, load_rooms: RoomLoader) -> NoReturn:
+        await repeat_peer_checks(self._context, self._connections, load_rooms, self._close_socket)
+
     async def _handle_connect(self, socket_id: str, _environ: object, auth: object = None) -> None:
         try:
             peer, rooms = await self._authenticate_handshake(self._context, socket_id, auth)
@@ -87,7 +92,7 @@ class SocketServer:
             raise socketio.exceptions.ConnectionRefusedError(
                 body.code, body.model_dump()
             ) from error
-        self._connections[socket_id] = SocketConnection(peer)
+        self._connections[socket_id] = SocketConnection(peer, rooms)
         for room in rooms:
             await self._server.enter_room(socket_id, room)
 
@@ -136,7 +141,10 @@ class SocketServer:
 
     async def _close_local_sockets(self, room: str) -> None:
         for socket_id, _ in list(self._server.manager.get_participants(NAMESPACE, room)):
-            await self._server.disconnect(socket_id, ignore_queue=True)
+            await self._close_socket(socket_id)
+
+    async def _close_socket(self, socket_id: str) -> None:
+        await self._server.disconnect(socket_id, ignore_queue=True)
 
     async def _report_stale_state(self, _payload: str) -> None:
         await self._server.emit(StateStaleEvent.event_name, {}, ignore_queue=True)

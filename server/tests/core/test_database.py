@@ -1,6 +1,7 @@
 from contextlib import suppress
 
 import psycopg
+import pytest
 from sqlmodel import func, select, update
 
 from perron.core.errors import ConflictError
@@ -43,3 +44,18 @@ async def test_read_opens_no_transaction_on_a_connection_that_a_transaction_used
         second_id = (await session.exec(select(func.txid_current()))).one()
 
     assert first_id != second_id
+
+
+@pytest.mark.settings(database_lock_timeout_seconds=0.1)
+async def test_request_fails_instead_of_waiting_for_a_held_lock(
+    client, database_url, building, manager
+):
+    body = {"label": "101", "directoryName": "M. Chen"}
+
+    async with await psycopg.AsyncConnection.connect(database_url) as connection:
+        await connection.execute("SELECT FROM buildings FOR UPDATE")
+        response = await client.post(
+            f"/buildings/{building.id}/units", headers=manager.headers, json=body
+        )
+
+    assert response.status_code == 503

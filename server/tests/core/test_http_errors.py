@@ -1,6 +1,7 @@
 from unittest.mock import Mock
 
 import pytest
+from structlog.testing import capture_logs
 
 
 @pytest.fixture
@@ -19,6 +20,13 @@ async def test_body_past_the_size_limit_is_refused(client, settings):
     response = await client.post("/auth/refresh", content=bytes(settings.max_body_bytes + 1))
 
     assert response.status_code == 413
+
+
+async def test_body_past_the_size_limit_is_not_logged_as_an_error(client, settings):
+    with capture_logs() as records:
+        await client.post("/auth/refresh", content=bytes(settings.max_body_bytes + 1))
+
+    assert [(record["event"], record.get("outcome")) for record in records] == [("request", "413")]
 
 
 async def test_deeply_nested_body_is_refused(client):
