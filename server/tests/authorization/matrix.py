@@ -9,7 +9,7 @@ MEMBERS = {Role.RESIDENT, Role.OTHER_UNIT, Role.MANAGER}
 USERS = MEMBERS | {Role.OTHER_BUILDING, Role.REMOVED_MEMBER}
 KIOSK = {Role.KIOSK}
 ANY_KIOSK = {Role.KIOSK, Role.OTHER_KIOSK}
-CONTROLLER = {Role.CONTROLLER}
+ANY_CONTROLLER = {Role.CONTROLLER, Role.OTHER_CONTROLLER}
 
 ROUTE_ROLES = {
     "check_health": ANYONE,
@@ -86,11 +86,11 @@ EVENT_ROLES = {
     "call:end": RESIDENT | KIOSK,
     "kiosk:heartbeat": ANY_KIOSK,
     "kiosk:report": ANY_KIOSK,
-    "controller:heartbeat": CONTROLLER,
-    "controller:acknowledge": CONTROLLER,
-    "controller:anomaly": CONTROLLER,
-    "controller:door-closed": CONTROLLER,
-    "controller:code-cache": CONTROLLER,
-    "controller:code-entry": CONTROLLER,
-    "controller:offline-entry": CONTROLLER,
+    "controller:heartbeat": ANY_CONTROLLER,
+    "controller:acknowledge": ANY_CONTROLLER,
+    "controller:anomaly": ANY_CONTROLLER,
+    "controller:door-closed": ANY_CONTROLLER,
+    "controller:code-cache": ANY_CONTROLLER,
+    "controller:code-entry": ANY_CONTROLLER,
+    "controller:offline-entry": ANY_CONTROLLER,
 }

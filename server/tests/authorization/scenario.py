@@ -27,6 +27,7 @@ class Role(StrEnum):
     KIOSK = auto()
     OTHER_KIOSK = auto()
     CONTROLLER = auto()
+    OTHER_CONTROLLER = auto()
 
 
 @dataclass(frozen=True)
@@ -42,6 +43,7 @@ class Scenario:
 async def create_scenario(factory, client, connect_socket, socket_roles=()):
     building, other_building = await factory.create_building(), await factory.create_building()
     entry_point = await factory.create_entry_point(building)
+    other_entry_point = await factory.create_entry_point(other_building)
     resident = await factory.create_resident(building)
     logins = {
         Role.ANONYMOUS: Login("invalid"),
@@ -52,10 +54,9 @@ async def create_scenario(factory, client, connect_socket, socket_roles=()):
         Role.SIGNED_OUT: await factory.sign_in_user(resident.user),
         Role.MANAGER: await factory.create_manager(building),
         Role.KIOSK: await factory.create_kiosk(entry_point),
-        Role.OTHER_KIOSK: await factory.create_kiosk(
-            await factory.create_entry_point(other_building)
-        ),
+        Role.OTHER_KIOSK: await factory.create_kiosk(other_entry_point),
         Role.CONTROLLER: await factory.enrol_controller(entry_point),
+        Role.OTHER_CONTROLLER: await factory.enrol_controller(other_entry_point),
     }
     await factory.create_membership(
         logins[Role.OTHER_BUILDING].user, other_building, role="manager"

@@ -5,6 +5,7 @@ import os
 import sys
 from pathlib import Path
 
+from redis.asyncio import Redis
 from sqlalchemy import make_url
 
 from dev.settings import create_development_settings
@@ -17,6 +18,7 @@ SERVER_EXECUTABLE = os.environ.get(
 )
 UNLOCK_TIMEOUT_SECONDS = 4
 RING_TIMEOUT_SECONDS = 10
+JOB_QUEUE_KEY = "perron:jobs:celery"
 
 
 class Cluster:
@@ -28,12 +30,13 @@ class Cluster:
         self._servers = [self.database_proxy, self.mail_server, self.push_relay]
 
         redis_port = find_free_port()
+        self._redis_url = f"redis://127.0.0.1:{redis_port}/0"
         proxied_database = database.set(host="127.0.0.1", port=self.database_proxy.port)
         environment = {
             "SECRET_KEY": create_development_settings().secret_key.get_secret_value(),
             "DATABASE_URL": proxied_database.render_as_string(hide_password=False),
             "DATABASE_POOL_SIZE": "3",
-            "REDIS_URL": f"redis://127.0.0.1:{redis_port}/0",
+            "REDIS_URL": self._redis_url,
             "SMTP_HOST": "127.0.0.1",
             "SMTP_PORT": str(self.mail_server.port),
             "SMTP_SECURITY": "none",
@@ -65,6 +68,12 @@ class Cluster:
         for process in [self.redis, *self.server_processes]:
             process.start()
         await asyncio.gather(*(api.wait_for_readiness_status() for api in self.apis))
+
+    async def delete_queued_jobs(self, job_name):
+        """Return the number of jobs deleted."""
+        async with Redis.from_url(self._redis_url, decode_responses=True) as redis:
+            jobs = [job for job in await redis.lrange(JOB_QUEUE_KEY, 0, -1) if job_name in job]
+            return sum([await redis.lrem(JOB_QUEUE_KEY, 0, job) for job in jobs])
 
     def stop_services(self):
         for process in [*self.server_processes, self.redis]:

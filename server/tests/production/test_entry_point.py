@@ -6,6 +6,7 @@ import httpx2
 import pytest
 from prometheus_client.parser import text_string_to_metric_families
 
+from tests.authorization.scenario import IDENTITY_PUBLIC_KEY
 from tests.production.cluster import SERVER_EXECUTABLE
 from tests.support.calls import SIGNAL
 from tests.support.factory import Login
@@ -58,13 +59,19 @@ async def test_logs_hold_no_code_token_pin_or_signalling(
     await client.post("/kiosk/code-entries", headers=kiosk.headers, json=code_entry)
     pin_path = f"/buildings/{building.id}/kiosks/{kiosk.kiosk.id}/pin"
     response = await client.put(pin_path, headers=manager.headers, json={"pin": "860423"})
+    pairing_request = {"identityPublicKey": IDENTITY_PUBLIC_KEY}
+    pairing = (await client.post("/kiosk/pairing", json=pairing_request)).json()
+    controller_path = f"/buildings/{building.id}/entry-points/{entrance.entry_point.id}/controller"
+    controller = (await client.post(controller_path, headers=manager.headers)).json()
 
     logs = "".join(process.log_path.read_text() for process in cluster.server_processes)
     secrets = [tokens["accessToken"], tokens["refreshToken"], kiosk.token, SIGNAL["ciphertext"]]
+    secrets += [pairing["credential"], controller["credential"]]
+    codes = "|".join([code, pairing["pairingCode"], "731905", "860423"])
     assert response.is_success
     assert [secret for secret in secrets if secret in logs] == []
     # The lookbehind excludes the microseconds of timestamps.
-    assert re.findall(rf"(?<!\.)\b({code}|731905|860423)\b", logs) == []
+    assert re.findall(rf"(?<!\.)\b({codes})\b", logs) == []
 
 
 async def test_log_line_has_the_request_id_of_the_response(cluster, client, resident):

@@ -2,6 +2,7 @@ import asyncio
 
 import pytest
 
+from perron.calls.schemas import ExpireCallJob
 from perron.models.unlock_event import UnlockEvent
 from tests.production.entrance import wait_for_recovery
 from tests.support.calls import load_call_row
@@ -51,7 +52,7 @@ async def test_unlock_repeated_after_a_kill_mid_unlock_opens_once(
     reply = await entrance.phone.request_data("unlock", request)
 
     assert (reply["result"], entrance.door.wiring.pulse_count) == ("success", 1)
-    await entrance.assert_service_recovers()
+    await entrance.assert_service_recovers(earlier_opening_count=1)
 
 
 async def test_opening_is_logged_after_the_process_of_the_controller_is_killed(cluster, entrance):
@@ -64,6 +65,16 @@ async def test_opening_is_logged_after_the_process_of_the_controller_is_killed(c
     await cluster.start_stopped_services()
 
     assert len(await wait_for_recovery(entrance.list_openings)) == 1
+    await entrance.assert_service_recovers(earlier_opening_count=1)
+
+
+async def test_command_that_arrives_after_its_deadline_never_opens(entrance):
+    entrance.door.link.command_stall.set_active(True)
+
+    reply = await entrance.unlock_door()
+    entrance.door.link.command_stall.set_active(False)
+
+    assert reply["result"] == "failed"
     await entrance.assert_service_recovers()
 
 
@@ -93,13 +104,20 @@ async def test_unanswered_call_expires_while_the_worker_is_dead(
 
 
 async def test_restarted_worker_ends_the_call_whose_job_was_lost(cluster, entrance, factory):
-    call = await entrance.ring_phone()
-
     cluster.worker.kill()
+    call = await entrance.ring_phone()
+    await wait_for_recovery(lambda: cluster.delete_queued_jobs(ExpireCallJob.job_name))
+
     await cluster.start_stopped_services()
 
     await wait_for_recovery(lambda: entrance.kiosk.get_payloads("call:ended"))
     assert (await load_call_row(factory, call)).state == "missed"
+    await entrance.assert_service_recovers()
+
+
+async def test_calls_and_unlocks_work_while_the_scheduler_is_dead(cluster, entrance):
+    cluster.scheduler.kill()
+
     await entrance.assert_service_recovers()
 
 

@@ -2,6 +2,7 @@ import asyncio
 
 import pytest
 
+from perron.unlocks.waiting import ROW_POLL_INTERVAL_SECONDS
 from tests.production.entrance import wait_for_recovery
 
 pytestmark = pytest.mark.fault
@@ -29,6 +30,28 @@ async def test_process_is_not_ready_during_a_redis_outage(cluster):
     await cluster.phone_api.wait_for_readiness_status(503)
 
     assert cluster.phone_api.is_running
+
+
+async def test_process_is_not_ready_while_redis_is_silent(cluster, entrance):
+    with cluster.redis.suspend():
+        for api in cluster.apis:
+            await api.wait_for_readiness_status(503)
+
+    await cluster.start_stopped_services()
+
+    await entrance.assert_service_recovers()
+
+
+async def test_resident_removed_during_a_redis_outage_is_disconnected_after_it(
+    cluster, entrance, client, building, manager, resident
+):
+    cluster.redis.kill()
+    url = f"{cluster.kiosk_api.url}/buildings/{building.id}/residents/{resident.membership.id}"
+    (await client.delete(url, headers=manager.headers)).raise_for_status()
+
+    await cluster.start_stopped_services()
+
+    assert await wait_for_recovery(lambda: not entrance.phone.client.connected)
 
 
 async def test_clients_are_told_to_refetch_after_a_redis_restart(cluster, entrance):
@@ -83,7 +106,19 @@ async def test_opening_is_logged_after_the_database_is_cut_mid_unlock(cluster, e
 
     assert reply["data"]["result"] == "success"
     assert len(await wait_for_recovery(entrance.list_openings)) == 1
-    await entrance.assert_service_recovers()
+    await entrance.assert_service_recovers(earlier_opening_count=1)
+
+
+async def test_slow_opening_is_reported_during_a_database_outage(cluster, entrance):
+    entrance.door.link.acknowledgement_stall.set_active(True)
+    unlock = asyncio.create_task(entrance.unlock_door())
+    await wait_for_recovery(lambda: entrance.door.wiring.pulse_count)
+
+    cluster.database_proxy.stop()
+    await asyncio.sleep(ROW_POLL_INTERVAL_SECONDS * 1.5)
+    entrance.door.link.acknowledgement_stall.set_active(False)
+
+    assert (await unlock)["result"] == "success"
 
 
 async def test_sign_in_reports_an_smtp_outage_and_works_afterwards(cluster, client):
@@ -96,6 +131,14 @@ async def test_sign_in_reports_an_smtp_outage_and_works_afterwards(cluster, clie
 
     assert response.json()["code"] == "email_unavailable"
     assert len(cluster.mail_server.list_messages_to(body["email"])) == 1
+
+
+async def test_smtp_outage_is_logged_with_its_cause(cluster, client):
+    cluster.mail_server.stop()
+
+    await client.post("/auth/request-code", json={"email": "logged@example.com"})
+
+    assert '"error_type": "SMTPConnectError"' in cluster.phone_api.log_path.read_text()
 
 
 async def test_calls_and_unlocks_work_without_smtp_and_the_push_relay(

@@ -1,6 +1,8 @@
 import os
+import signal
 import socket
 import subprocess
+from contextlib import contextmanager
 
 import httpx2
 
@@ -38,6 +40,15 @@ class ManagedProcess:
                 stdout=log_file,
                 stderr=subprocess.STDOUT,
             )
+
+    @contextmanager
+    def suspend(self):
+        """Stop the process for the duration of the block, with its connections left open."""
+        self._process.send_signal(signal.SIGSTOP)
+        try:
+            yield
+        finally:
+            self._process.send_signal(signal.SIGCONT)
 
     def request_shutdown(self):
         self._process.terminate()
