@@ -43,7 +43,7 @@ export function createServiceCommands(
   const uvicorn = `uvicorn --host ${HOST} --log-level warning --timeout-graceful-shutdown 2`;
   const apiUrl = getLocalUrl(ports.API_PORT);
   const pythonModules = {
-    api: `${uvicorn} --port ${ports.API_PORT} dev.api:app`,
+    api: 'dev.api',
     // The default scheduler writes a state file, which parallel runs would share.
     worker:
       'celery --quiet --app dev.worker worker --beat --scheduler celery.beat:Scheduler --without-mingle --without-gossip',
