@@ -34,7 +34,8 @@ class AppContext:
     async def begin(self, *, autocommit: bool = False) -> AsyncIterator["Transaction"]:
         """Commit on exit, then publish. An exception rolls back and publishes nothing.
 
-        `autocommit` saves two round trips. It is only for one write that needs no row lock.
+        `autocommit` saves two round trips and cannot roll back. It is only for a single write
+        that needs no row lock.
         """
         async with self.database.create_session(autocommit=autocommit) as session:
             transaction = Transaction(self, session)

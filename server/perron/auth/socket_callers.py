@@ -21,6 +21,12 @@ async def get_session_id(_context: AppContext, peer: SocketPeer) -> UUID:
     return peer.id
 
 
+async def get_controller_id(_context: AppContext, peer: SocketPeer) -> UUID:
+    """For a handler that checks the controller in a query of its own."""
+    _require_kind(peer, PeerKind.CONTROLLER)
+    return peer.id
+
+
 async def load_user_caller(context: AppContext, peer: SocketPeer) -> UserCaller:
     _require_kind(peer, PeerKind.USER)
     return await load_session_caller(context, peer.id)

@@ -18,7 +18,7 @@ from perron.models.user import User
 from perron.models.user_session import SessionEndReason, UserSession
 
 # Built once, because it runs for every request and socket event.
-SELECT_CALLER: Any = (  # SQLModel types at most four columns.
+SELECT_CALLER = (
     select(UserSession, User, Building, Unit)
     .add_columns(col(Membership.role), col(Membership.assigned_at))
     .select_from(UserSession)
@@ -33,7 +33,9 @@ SELECT_CALLER: Any = (  # SQLModel types at most four columns.
 )
 
 CALLER_UNITS = (
-    SELECT_CALLER.with_only_columns(UserSession.user_id, User.display_name, Membership.unit_id)
+    SELECT_CALLER.with_only_columns(
+        col(UserSession.user_id), col(User.display_name), col(Membership.unit_id)
+    )
     .where(col(UserSession.end_reason).is_(None))
     .subquery()
 )
@@ -42,7 +44,7 @@ CALLER_UNITS = (
 
 async def load_session_caller(context: AppContext, session_id: UUID) -> UserCaller:
     async with context.open_read_session() as session:
-        result = await session.exec(SELECT_CALLER, params={"session_id": session_id})
+        result = await session.exec(SELECT_CALLER, params={"session_id": session_id})  # type: ignore[call-overload]  # SQLModel types at most four columns.
         return build_user_caller(result.all())
 
 

@@ -19,6 +19,7 @@ from perron.calls.serializers import build_kiosk_call, get_remaining_ms
 from perron.calls.termination import expire_overdue_calls, finish_call
 from perron.context import AppContext, Transaction
 from perron.core.metrics import CALL_ANSWER_SECONDS
+from perron.core.rows import find_row
 from perron.models.call import Call, CallEndReason, CallState
 from perron.models.user_session import UserSession
 from perron.realtime import rooms
@@ -75,7 +76,11 @@ async def _announce_answer(context: AppContext, call: Call) -> None:
     if call.kiosk_id is not None:
         event = CallAnsweredEvent(call=build_kiosk_call(context, call))
         await context.events.emit(event, [rooms.get_kiosk_room(call.kiosk_id)])
-    async with context.begin(autocommit=True) as transaction:
+    async with context.begin() as transaction:
+        # The lock keeps these notices ahead of those of the call's end, which supersede them.
+        current_call = await find_row(transaction.session, Call, call.id, for_update=True)
+        if current_call is None or current_call.ended_at is not None:
+            return
         callee_ids = await list_callee_ids(transaction.session, call)
         user_rooms = [rooms.get_user_room(user_id) for user_id in callee_ids]
         transaction.emit(CallTakenEvent(call_id=call.id), *user_rooms)

@@ -1,11 +1,12 @@
 """Recording of a controller's answer to a command, by the process that holds its socket."""
 
-from perron.auth.socket_callers import load_controller_caller
+from uuid import UUID
+
+from perron.auth.device_authentication import authenticate_controller
 from perron.context import AppContext
 from perron.controllers.schemas import CommandAcknowledgement
 from perron.core.rows import find_row
 from perron.models.unlock_event import UnlockEvent, UnlockReason
-from perron.realtime.socket_router import SocketPeer
 from perron.unlocks.outcomes import settle_event
 from perron.unlocks.waiting import publish_outcome
 
@@ -17,16 +18,16 @@ REASONS_BY_COMMAND_RESULT = {
 
 
 async def record_acknowledgement(
-    context: AppContext, peer: SocketPeer, acknowledgement: CommandAcknowledgement
+    context: AppContext, controller_id: UUID, acknowledgement: CommandAcknowledgement
 ) -> None:
     """Settle the command's row. A command of another entry point is ignored."""
     command_id = acknowledgement.command_id
     reason = REASONS_BY_COMMAND_RESULT[acknowledgement.result]
     # The waiter is told first, so a slow or unreachable database cannot hide an open door from
     # the user. The controller repeats the acknowledgement until the row below has committed.
-    await publish_outcome(context, peer.id, command_id, reason)
+    await publish_outcome(context, controller_id, command_id, reason)
 
-    caller = await load_controller_caller(context, peer)
+    caller = await authenticate_controller(context, controller_id)
     async with context.begin() as transaction:
         event = await find_row(transaction.session, UnlockEvent, command_id, for_update=True)
         if event is not None and event.entry_point_id == caller.entry_point.id:

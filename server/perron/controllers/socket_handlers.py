@@ -1,7 +1,9 @@
+from uuid import UUID
+
 from perron.access_codes.redemption import redeem_code
 from perron.access_codes.schemas import CodeEntry, CodeEntryResult
 from perron.auth.callers import ControllerCaller
-from perron.auth.socket_callers import load_controller_caller
+from perron.auth.socket_callers import get_controller_id, load_controller_caller
 from perron.context import AppContext
 from perron.controllers.acknowledgements import record_acknowledgement
 from perron.controllers.code_cache import build_code_cache
@@ -14,18 +16,16 @@ from perron.controllers.schemas import (
     OfflineEntryReport,
 )
 from perron.core.schemas import EmptyPayload
-from perron.realtime.socket_handlers import accept_any_peer
-from perron.realtime.socket_router import SocketPeer, SocketRouter
+from perron.realtime.socket_router import SocketRouter
 
 socket_router = SocketRouter()
 
 
-@socket_router.on_event("controller:acknowledge", accept_any_peer)
+@socket_router.on_event("controller:acknowledge", get_controller_id)
 async def acknowledge_command(
-    context: AppContext, caller: SocketPeer, payload: CommandAcknowledgement
+    context: AppContext, controller_id: UUID, payload: CommandAcknowledgement
 ) -> EmptyPayload:
-    """`record_acknowledgement` authorizes `caller`."""
-    await record_acknowledgement(context, caller, payload)
+    await record_acknowledgement(context, controller_id, payload)
     return EmptyPayload()
 
 

@@ -4,7 +4,7 @@ import asyncio
 from collections.abc import AsyncIterator, Awaitable, Coroutine
 from contextlib import asynccontextmanager
 
-from perron.core.error_mapping import to_perron_error
+from perron.core.error_mapping import log_error
 
 
 class BackgroundTasks:
@@ -26,7 +26,7 @@ async def _run_and_log_error(operation: Awaitable[None]) -> None:
     try:
         await operation
     except Exception as error:  # noqa: BLE001 - No caller remains to receive the error.
-        to_perron_error(error)
+        log_error(error)
 
 
 @asynccontextmanager

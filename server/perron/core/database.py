@@ -30,7 +30,7 @@ def reject_closed_connection(connection: AdaptedConnection, *_pool_state: object
 
 class Database:
     def __init__(self, database_url: str, pool_size: int, lock_timeout_seconds: float) -> None:
-        # Most checkouts are single statements, so pooled connections rest in autocommit mode.
+        # Most checkouts are single statements, so pooled connections default to autocommit.
         self._autocommit_engine = create_async_engine(
             parse_database_url(database_url),
             isolation_level="AUTOCOMMIT",
@@ -46,6 +46,8 @@ class Database:
                 "connect_timeout": CONNECT_TIMEOUT_SECONDS,
                 "tcp_user_timeout": CONNECT_TIMEOUT_SECONDS * 1000,
                 "keepalives_idle": KEEPALIVE_IDLE_SECONDS,
+                # By default a connection plans a statement five times before preparing it.
+                "prepare_threshold": 0,
                 "options": (
                     f"-c timezone=UTC -c lock_timeout={lock_timeout_seconds}s "
                     f"-c idle_in_transaction_session_timeout={IDLE_TRANSACTION_TIMEOUT_SECONDS}s"

@@ -17,12 +17,18 @@ OUTAGE_ERRORS = (
 )
 
 
+def log_error(error: Exception) -> None:
+    if isinstance(error, OUTAGE_ERRORS):
+        logger.warning("backing_service_unavailable", error_type=type(error).__name__)
+    else:
+        logger.error("unhandled_error", exc_info=error)
+
+
 def to_perron_error(error: Exception) -> PerronError:
     """Return `error` if clients may see it; otherwise log it and return a generic error."""
     if isinstance(error, PerronError):
         return error
+    log_error(error)
     if isinstance(error, OUTAGE_ERRORS):
-        logger.warning("backing_service_unavailable", error_type=type(error).__name__)
         return ServiceUnavailableError("PostgreSQL or Redis is unavailable")
-    logger.error("unhandled_error", exc_info=error)
     return PerronError("Internal server error")

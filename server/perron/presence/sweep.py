@@ -3,16 +3,13 @@
 import asyncio
 from typing import NoReturn
 
-import structlog
 from sqlmodel import col
 
 from perron.context import AppContext
-from perron.core.error_mapping import OUTAGE_ERRORS
+from perron.core.error_mapping import log_error
 from perron.models.entry_point import EntryPoint
 from perron.presence.controllers import mark_controllers_offline
 from perron.presence.kiosks import mark_kiosks_offline
-
-logger = structlog.stdlib.get_logger(__name__)
 
 
 async def mark_silent_devices_offline(context: AppContext) -> None:
@@ -27,8 +24,5 @@ async def repeat_presence_sweep(context: AppContext) -> NoReturn:
         await asyncio.sleep(context.settings.presence_sweep_interval_seconds)
         try:
             await mark_silent_devices_offline(context)
-        except OUTAGE_ERRORS as error:
-            logger.warning("presence_sweep_skipped", error_type=type(error).__name__)
-        except Exception:
-            # Nothing restarts this task, so an error must not end it.
-            logger.exception("presence_sweep_failed")
+        except Exception as error:  # noqa: BLE001 - Nothing restarts this task.
+            log_error(error)

@@ -9,7 +9,7 @@ from contextlib import suppress
 from typing import NoReturn
 
 from perron.context import AppContext
-from perron.core.error_mapping import to_perron_error
+from perron.core.error_mapping import log_error
 from perron.core.errors import UnauthorizedError
 from perron.realtime.connection import SocketConnection
 from perron.realtime.signal_bus import RESUBSCRIBED_TOPIC
@@ -51,5 +51,5 @@ async def repeat_peer_checks(
                 if await is_outdated(connection):
                     await close_socket(socket_id)
             except Exception as error:  # noqa: BLE001 - Nothing restarts this task.
-                to_perron_error(error)
+                log_error(error)
             await asyncio.sleep(CHECK_DELAY_SECONDS)

@@ -22,10 +22,10 @@ class RedisOutbox:
             self._latest_write = asyncio.create_task(self._write_batch(self._latest_write))
         self._messages.append((channel, message))
 
-    async def wait_until_sent(self) -> None:
+    async def wait_until_sent(self, timeout_seconds: float | None = None) -> None:
         """Wait for the messages queued so far, and not for later ones."""
         if self._latest_write is not None:
-            await asyncio.wait([self._latest_write])
+            await asyncio.wait([self._latest_write], timeout=timeout_seconds)
 
     async def _write_batch(self, previous_write: asyncio.Task[None] | None) -> None:
         if previous_write is not None and not previous_write.done():

@@ -10,7 +10,7 @@ from pydantic import ValidationError
 from starlette.types import Receive, Scope, Send
 
 from perron.context import AppContext
-from perron.core.error_mapping import to_perron_error
+from perron.core.error_mapping import log_error, to_perron_error
 from perron.core.errors import NotFoundError, UnauthorizedError, build_invalid_input_error
 from perron.core.request_log import UNKNOWN_OPERATION, RequestLog
 from perron.core.schemas import WireModel
@@ -105,7 +105,7 @@ class SocketServer:
                 try:
                     await handler(self._context, connection.peer)
                 except Exception as error:  # noqa: BLE001 - python-socketio would leak the socket's rooms.
-                    to_perron_error(error)
+                    log_error(error)
 
     async def _handle_event(
         self, event_name: str, socket_id: str, *arguments: object

@@ -18,6 +18,8 @@ logger = structlog.stdlib.get_logger(__name__)
 
 RESUBSCRIBE_DELAY_SECONDS = 0.25
 READ_TIMEOUT_SECONDS = 3
+# A stalled Redis must not delay what the publisher stores next.
+MAX_PUBLISH_WAIT_SECONDS = 0.1
 RESUBSCRIBED_TOPIC = "redis-resubscribed"
 
 
@@ -62,7 +64,7 @@ class RedisSignalBus:
         await self._call_handlers(topic, payload)
         self.outbox.queue_message(self._channel, json.dumps([self._process_id, topic, payload]))
         # The tasks that the handlers woke run meanwhile, ahead of the publisher's remaining work.
-        await self.outbox.wait_until_sent()
+        await self.outbox.wait_until_sent(MAX_PUBLISH_WAIT_SECONDS)
 
     async def receive_messages(self, channel: str) -> AsyncIterator[bytes]:
         """Yield the messages of `channel` forever, dispatching signals in the order received."""

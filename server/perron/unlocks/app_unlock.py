@@ -26,7 +26,7 @@ async def _load_caller_and_entry_point(
     session: AsyncSession, session_id: UUID, entry_point_id: UUID
 ) -> tuple[UserCaller, EntryPoint | None]:
     parameters = {"session_id": session_id, "entry_point_id": entry_point_id}
-    rows = (await session.exec(_SELECT_CALLER_AND_ENTRY_POINT, params=parameters)).all()
+    rows = (await session.exec(_SELECT_CALLER_AND_ENTRY_POINT, params=parameters)).all()  # type: ignore[call-overload]  # SQLModel types at most four columns.
     return build_user_caller(rows), rows[0].EntryPoint
 
 

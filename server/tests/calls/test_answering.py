@@ -32,6 +32,20 @@ async def test_the_kiosk_learns_which_device_answered(connected_call, kiosk_sock
     assert event["call"]["residentName"] == "Maya Chen"
 
 
+async def test_an_answer_is_not_announced_after_the_call_has_ended(
+    context, ringing_call, resident_socket, roommate_socket, monkeypatch
+):
+    delayed_operations = []
+    monkeypatch.setattr(context.background_tasks, "start_task", delayed_operations.append)
+    await resident_socket.request_data("call:answer", ringing_call)
+    await resident_socket.request_data("call:end", ringing_call | {"reason": "hung_up"})
+
+    await asyncio.gather(*delayed_operations)
+
+    await roommate_socket.flush_events()
+    assert roommate_socket.get_payloads("call:taken") == []
+
+
 async def test_the_winner_can_repeat_its_answer(connected_call, resident_socket):
     reply = await resident_socket.send_event("call:answer", connected_call)
 

@@ -4,6 +4,7 @@ from perron.devices.notifications import push_missed_call
 from perron.devices.texts import ANOMALY_BODIES
 from perron.models.alert import AnomalyKind
 from perron.models.base import Language
+from tests.support.alerts import create_code_arrival
 from tests.support.devices import (
     list_notifications,
     push_anomaly,
@@ -59,6 +60,14 @@ async def test_an_arrival_at_another_unit_is_not_sent(
     context, factory, building, entry_point, android_socket
 ):
     await push_arrival(context, entry_point, await factory.create_unit(building))
+
+    assert await list_notifications(android_socket) == []
+
+
+async def test_an_arrival_with_a_managers_code_is_not_sent_to_residents(
+    factory, entry_point, manager, android_socket
+):
+    await create_code_arrival(factory, entry_point, manager)
 
     assert await list_notifications(android_socket) == []
 

@@ -42,6 +42,18 @@ async def test_process_is_not_ready_while_redis_is_silent(cluster, entrance):
     await entrance.assert_service_recovers()
 
 
+async def test_opening_is_reported_when_redis_falls_silent_mid_unlock(cluster, entrance):
+    entrance.door.link.acknowledgement_stall.set_active(True)
+    unlock = asyncio.create_task(entrance.unlock_door())
+    await wait_for_recovery(lambda: entrance.door.wiring.pulse_count)
+
+    with cluster.redis.suspend():
+        entrance.door.link.acknowledgement_stall.set_active(False)
+        reply = await unlock
+
+    assert reply["result"] == "success"
+
+
 async def test_resident_removed_during_a_redis_outage_is_disconnected_after_it(
     cluster, entrance, client, building, manager, resident
 ):

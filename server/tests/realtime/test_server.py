@@ -6,6 +6,7 @@ import pytest
 from perron.models.kiosk import KioskStatus
 from perron.realtime.events import MembershipUpdateEvent
 from perron.realtime.rooms import get_user_room
+from perron.runtime import open_context
 from tests.support.factory import Login
 from tests.support.socket_client import HandshakeRefusedError
 
@@ -87,3 +88,17 @@ async def test_rolled_back_transaction_publishes_nothing(context, connect_socket
 
     await socket.flush_events()
     assert socket.events == []
+
+
+async def test_event_emitted_just_before_a_script_exits_is_delivered(
+    connect_socket, gateways, resident, settings
+):
+    socket = await connect_socket(resident)
+
+    async def run_script():
+        async with open_context(settings, gateways) as context:
+            await context.events.emit(MembershipUpdateEvent(), [get_user_room(resident.user.id)])
+
+    await asyncio.to_thread(asyncio.run, run_script())
+
+    assert await socket.wait_for_event("membership:update") == {}

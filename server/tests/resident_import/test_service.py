@@ -49,6 +49,26 @@ async def test_an_import_puts_each_resident_in_their_unit(console):
     ]
 
 
+async def test_a_resident_joins_an_existing_unit_whose_label_differs_in_case(
+    console, factory, building
+):
+    await factory.create_unit(building, label="PH1")
+
+    await apply_import(console, f"{HEADER}ph1,Maya Chen,maya@example.com,\n")
+
+    [resident] = await console.get_json("residents")
+    assert resident["unitLabel"] == "PH1"
+
+
+@pytest.mark.usefixtures("resident")
+async def test_the_resident_limit_counts_existing_residents(console, monkeypatch):
+    monkeypatch.setattr("perron.memberships.invitations.MAX_RESIDENTS", 3)
+
+    error = await apply_import(console, TEXT)
+
+    assert error["details"] == {"limit": 3}
+
+
 async def test_one_invalid_row_prevents_the_whole_import(console):
     error = await apply_import(console, f"{TEXT}12,Maya Chen,maya@,\n")
 
