@@ -3,7 +3,7 @@ import { FakePeerConnection } from '../fakes/callMedia';
 
 const CANDIDATE = { candidate: 'candidate:1', sdpMid: '0' };
 
-async function createOfferer() {
+function createNegotiation() {
   const connection = new FakePeerConnection({
     onIceCandidate: jest.fn(),
     onRemoteVideo: jest.fn(),
@@ -11,8 +11,13 @@ async function createOfferer() {
   });
   const sendMessage = jest.fn();
   const negotiation = new Negotiation(connection, sendMessage);
-  await negotiation.sendOffer();
   return { connection, negotiation, sendMessage };
+}
+
+async function createOfferer() {
+  const offerer = createNegotiation();
+  await offerer.negotiation.sendOffer();
+  return offerer;
 }
 
 test('an offer requests 10 ms audio packets', async () => {
@@ -20,6 +25,15 @@ test('an offer requests 10 ms audio packets', async () => {
 
   const [offer] = sendMessage.mock.lastCall;
   expect(offer.sdp).toContain('opus/48000/2\r\na=ptime:10\r\n');
+});
+
+test('an answer requests 10 ms audio packets', async () => {
+  const { negotiation, sendMessage } = createNegotiation();
+
+  await negotiation.acceptOffer(1, 'v=0');
+
+  const [answer] = sendMessage.mock.lastCall;
+  expect(answer.sdp).toContain('opus/48000/2\r\na=ptime:10\r\n');
 });
 
 test('a candidate that precedes its answer is applied after it', async () => {
