@@ -9,7 +9,7 @@ import type { SignallingMessage } from './signallingChannel';
 const AUDIO_PACKET_DURATION_MS = 10;
 
 /** Adds the receiver's `ptime` preference (RFC 7587), for which WebRTC has no API. */
-function requestShortAudioPackets(sdp: string): string {
+export function requestShortAudioPackets(sdp: string): string {
   return sdp.replace(
     /^a=rtpmap:\d+ opus\/.*\r\n/m,
     `$&a=ptime:${AUDIO_PACKET_DURATION_MS}\r\n`,
