@@ -1,6 +1,13 @@
 name: perron
 
+x-service: &service
+  restart: unless-stopped
+  # Unlike the default driver, this one rotates its files.
+  logging:
+    driver: local
+
 x-server: &server
+  <<: *service
   build:
     context: ../server
     dockerfile: ../deploy/Dockerfile
@@ -17,7 +24,6 @@ x-server: &server
   volumes:
     - snapshots:/var/lib/perron/snapshots
   init: true
-  restart: unless-stopped
   # Longer than an unlock's 8 s timeout, so a deployment never cuts one short.
   stop_grace_period: 20s
   depends_on:
@@ -60,6 +66,7 @@ services:
     command: [perron-server, scheduler]
 
   postgres:
+    <<: *service
     image: postgres:15
     environment:
       POSTGRES_USER: perron
@@ -70,9 +77,9 @@ services:
       # Over TCP, because the temporary server of the first start accepts only local connections.
       test: [CMD, pg_isready, --host, 127.0.0.1, --username, perron]
       interval: 5s
-    restart: unless-stopped
 
   redis:
+    <<: *service
     image: redis:7
     command: [redis-server, --appendonly, 'yes']
     volumes:
@@ -80,9 +87,9 @@ services:
     healthcheck:
       test: [CMD, redis-cli, ping]
       interval: 5s
-    restart: unless-stopped
 
   coturn:
+    <<: *service
     image: coturn/coturn:4.9.0
     # Publishing the relay's port range one port at a time is too slow.
     network_mode: host
@@ -92,9 +99,9 @@ services:
       - --static-auth-secret=${TURN_SECRET:?}
     volumes:
       - ./turnserver.conf:/etc/coturn/turnserver.conf:ro
-    restart: unless-stopped
 
   proxy:
+    <<: *service
     image: caddy:2
     environment:
       PERRON_DOMAIN: ${PERRON_DOMAIN:?}
@@ -105,7 +112,6 @@ services:
     volumes:
       - ./Caddyfile:/etc/caddy/Caddyfile:ro
       - caddy:/data
-    restart: unless-stopped
 
 networks:
   default:
