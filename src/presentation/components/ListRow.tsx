@@ -23,7 +23,7 @@ import { ROW_CORNER_STYLES, type RowPosition } from './rowPosition';
 import { StatusDot } from './StatusDot';
 import { Touchable } from './Touchable';
 
-const ROW_PADDING = 14;
+export const ROW_PADDING = { horizontal: 14, vertical: 11 };
 // Below this width, a chip or value beside the subtitle would wrap most subtitles.
 const MIN_REGULAR_WIDTH = 375;
 
@@ -189,7 +189,7 @@ const createStyles = (colors: ThemeColors) =>
       flexDirection: 'row',
       alignItems: 'center',
       gap: SPACING.md,
-      paddingHorizontal: ROW_PADDING,
+      paddingHorizontal: ROW_PADDING.horizontal,
       backgroundColor: colors.surface,
     },
     narrowRow: { gap: SPACING.xs },
@@ -201,12 +201,14 @@ const createStyles = (colors: ThemeColors) =>
     separator: {
       position: 'absolute',
       top: 0,
-      left: ROW_PADDING,
+      left: ROW_PADDING.horizontal,
       right: 0,
       height: 1,
       backgroundColor: colors.border,
     },
-    insetSeparator: { left: ROW_PADDING + ICON_TILE_SIZE + SPACING.md },
+    insetSeparator: {
+      left: ROW_PADDING.horizontal + ICON_TILE_SIZE + SPACING.md,
+    },
     content: {
       flexGrow: 1,
       flexShrink: 1,
@@ -214,7 +216,7 @@ const createStyles = (colors: ThemeColors) =>
       alignItems: 'center',
       gap: SPACING.md,
       minHeight: 56,
-      paddingVertical: 11,
+      paddingVertical: ROW_PADDING.vertical,
     },
     text: { flex: 1, minWidth: 0 },
     narrowText: { gap: 2 },

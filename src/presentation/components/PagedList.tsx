@@ -95,7 +95,10 @@ export function PagedList<Item extends { id: string }>({
       >
         {header}
         {query.data === undefined ? (
-          <QueryPlaceholder query={query} />
+          <QueryPlaceholder
+            query={query}
+            hasSectionHeader={getSectionTitle !== undefined}
+          />
         ) : (
           emptyState
         )}

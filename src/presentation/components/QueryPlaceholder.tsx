@@ -2,7 +2,7 @@ import type { FetchStatus } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from './EmptyState';
 import { ErrorState } from './ErrorState';
-import { SkeletonList } from './SkeletonList';
+import { SkeletonList, type SkeletonListProps } from './SkeletonList';
 
 /** The members of a TanStack Query result that decide what replaces missing data. */
 export interface QueryState {
@@ -12,8 +12,15 @@ export interface QueryState {
   refetch(): Promise<unknown>;
 }
 
+interface QueryPlaceholderProps extends SkeletonListProps {
+  query: QueryState;
+}
+
 /** The offline, error or loading state of a `query` that has no data yet. */
-export function QueryPlaceholder({ query }: { query: QueryState }) {
+export function QueryPlaceholder({
+  query,
+  hasSectionHeader,
+}: QueryPlaceholderProps) {
   const { t } = useTranslation();
   if (query.fetchStatus === 'paused') {
     return (
@@ -28,5 +35,5 @@ export function QueryPlaceholder({ query }: { query: QueryState }) {
   if (query.isError) {
     return <ErrorState onRetry={query.refetch} />;
   }
-  return <SkeletonList />;
+  return <SkeletonList hasSectionHeader={hasSectionHeader} />;
 }

@@ -3,6 +3,12 @@ import { SPACING, MIN_TOUCH_SIZE } from '../constants';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
+export const SECTION_HEADER_PADDING = {
+  top: 18,
+  bottom: SPACING.sm,
+  horizontal: SPACING.xs,
+};
+
 interface SectionHeaderProps {
   title: string;
   variant?: 'overline' | 'headline';
@@ -40,9 +46,13 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
-    paddingHorizontal: SPACING.xs,
+    paddingHorizontal: SECTION_HEADER_PADDING.horizontal,
   },
-  title: { flex: 1, paddingTop: 18, paddingBottom: SPACING.sm },
+  title: {
+    flex: 1,
+    paddingTop: SECTION_HEADER_PADDING.top,
+    paddingBottom: SECTION_HEADER_PADDING.bottom,
+  },
   action: {
     minHeight: MIN_TOUCH_SIZE.phone,
     minWidth: MIN_TOUCH_SIZE.phone,

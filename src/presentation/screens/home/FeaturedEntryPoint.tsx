@@ -8,10 +8,12 @@ import {
   Card,
   GradientSurface,
   Icon,
+  SkeletonLines,
   StatusDot,
   Touchable,
 } from '../../components';
 import {
+  CONTROL_HEIGHT,
   ENTRY_POINT_ICONS,
   type GradientName,
   type IconName,
@@ -133,6 +135,19 @@ export function FeaturedEntryPoint({
   );
 }
 
+export function FeaturedEntryPointSkeleton() {
+  const styles = useThemedStyles(createStyles);
+  return (
+    <Card style={styles.card}>
+      <View style={styles.summary}>
+        <SkeletonLines />
+        <View style={styles.tile} />
+      </View>
+      <View style={styles.buttonSkeleton} />
+    </Card>
+  );
+}
+
 function getButtonIcon(unlock: UnlockState, isOnline: boolean): IconName {
   if (unlock.status === 'failed') {
     return 'refresh';
@@ -158,4 +173,9 @@ const createStyles = (colors: ThemeColors) =>
       backgroundColor: colors.neutralSurface,
     },
     tileOnGradient: { backgroundColor: colors.overlay },
+    buttonSkeleton: {
+      height: CONTROL_HEIGHT,
+      borderRadius: CORNER_RADIUS.control,
+      backgroundColor: colors.neutralSurface,
+    },
   });

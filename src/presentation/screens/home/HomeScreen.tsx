@@ -15,6 +15,7 @@ import { useCurrentBuilding } from '../../hooks/useCurrentBuilding';
 import { useEnabledEntryPoints } from '../../hooks/useEntryPoints';
 import { NotificationsDeniedBanner } from '../settings/notifications/NotificationsDeniedBanner';
 import { EntryPointSection } from './EntryPointSection';
+import { FeaturedEntryPointSkeleton } from './FeaturedEntryPoint';
 import { EmptyFeedRow, FeedRow } from './FeedRow';
 import { HomeHeader } from './HomeHeader';
 import { ManageBuildingCard } from './ManageBuildingCard';
@@ -42,6 +43,7 @@ export function HomeScreen() {
   const { data, isError, fetchStatus } = entryPoints.data ? feed : entryPoints;
   const refetch = () => Promise.all([entryPoints.refetch(), feed.refetch()]);
   const feedItems = (entryPoints.data && feed.data) ?? [];
+  const isLoadingEntryPoints = entryPoints.isPending && !entryPoints.isPaused;
   const hasEntryPoints = Boolean(entryPoints.data?.length);
   const hasFeedItems = feedItems.length > 0;
 
@@ -50,6 +52,7 @@ export function HomeScreen() {
       <OfflineBanner updatedAtMs={entryPoints.dataUpdatedAt} />
       <View style={styles.cards}>
         <NotificationsDeniedBanner />
+        {isLoadingEntryPoints && <FeaturedEntryPointSkeleton />}
         <EntryPointSection
           entryPoints={entryPoints.data ?? []}
           onUnlockPress={setIdToConfirm}
@@ -57,7 +60,7 @@ export function HomeScreen() {
         {building.isManager && <ManageBuildingCard />}
         {!hasEntryPoints && hasFeedItems && <NoEntryPoints />}
       </View>
-      {(hasEntryPoints || hasFeedItems) && (
+      {(isLoadingEntryPoints || hasEntryPoints || hasFeedItems) && (
         <SectionHeader
           variant="headline"
           title={t('home.feed.title')}
