@@ -33,9 +33,13 @@ export function DirectoryScreen() {
         <TabAction label={t('common.add')} icon="add" onPress={addUnit} />
       }
       toolbar={
-        unitCount > 0 && (
+        (query.isLoading || unitCount > 0) && (
           <ListSearch
-            label={t('manager.directory.search', { count: unitCount })}
+            label={
+              query.isLoading
+                ? t('common.search')
+                : t('manager.directory.search', { count: unitCount })
+            }
             value={searchText}
             onChangeText={setSearchText}
           />

@@ -80,9 +80,13 @@ export function ResidentsScreen() {
       title={t('manager.tabs.residents')}
       action={actions}
       toolbar={
-        residentCount > 0 && (
+        (query.isLoading || residentCount > 0) && (
           <ListSearch
-            label={t('manager.residents.search', { count: residentCount })}
+            label={
+              query.isLoading
+                ? t('common.search')
+                : t('manager.residents.search', { count: residentCount })
+            }
             value={searchText}
             onChangeText={setSearchText}
           />
