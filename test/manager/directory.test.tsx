@@ -22,6 +22,14 @@ test('search ignores case and accents', async () => {
   expect(screen.queryByText('307 · P. Nair')).toBeNull();
 });
 
+test('the search field shows while the units load', async () => {
+  await openConsoleTab('Directory', { units: () => new Promise(() => {}) });
+
+  expect(
+    await screen.findByRole('searchbox', { name: 'Search' }),
+  ).toBeOnTheScreen();
+});
+
 test('a list of 2,000 units renders only the first rows', async () => {
   const units = Array.from({ length: 2000 }, (_, index) =>
     buildUnit({ label: String(index) }),
