@@ -21,12 +21,13 @@ export function AppText({
   ...textProps
 }: AppTextProps) {
   const { colors } = useTheme();
+  const isBalanced = align === 'center' || textProps.role === 'heading';
   return (
     <Text
       maxFontSizeMultiplier={getMaxFontScale(variant)}
       // These two keep a single word off the last line.
       lineBreakStrategyIOS="standard"
-      textBreakStrategy={align === 'center' ? 'balanced' : 'highQuality'}
+      textBreakStrategy={isBalanced ? 'balanced' : 'highQuality'}
       style={[
         TEXT_VARIANTS[variant],
         { color: colors[color], textAlign: align },
