@@ -79,6 +79,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: SPACING.sm,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 128 },
+  // Yoga ignores the flexBasis of a lone child that both grows and shrinks, so the row would not wrap.
+  text: { flexGrow: 1, flexBasis: 128 },
   action: { paddingHorizontal: 0 },
 });
