@@ -12,8 +12,8 @@ import { useThemedStyles } from '../../../hooks/useThemedStyles';
 
 const EXAMPLE_COLUMNS = [
   { name: 'unit', cells: ['0101', '12B'] },
-  { name: 'name', cells: ['Léa Roy', 'Sam Lee'] },
-  { name: 'email', cells: ['lea@example.com', 'sam@example.com'] },
+  { name: 'name', cells: ['Léa Roy', 'Li Wei'] },
+  { name: 'email', cells: ['lea@example.com', 'li@example.com'] },
 ] as const;
 
 const TIPS = [
