@@ -19,6 +19,7 @@ import {
 import { useLastVisibleValue } from '../hooks/useLastVisibleValue';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { useThemedStyles } from '../hooks/useThemedStyles';
+import { insertNoBreakSpaces } from '../i18n/lineBreaks';
 import { useTheme } from '../providers/ThemeProvider';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -52,7 +53,7 @@ export function Confirmation({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useThemedStyles(createStyles);
-  const { width, height } = useWindowDimensions();
+  const windowSize = useWindowDimensions();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.lg);
   const isHidden = useContext(AreConfirmationsHiddenContext);
   // react-native-animatable treats a duration of 0 as its default of one second.
@@ -80,8 +81,8 @@ export function Confirmation({
       animationOutTiming={durationMs}
       backdropTransitionInTiming={durationMs}
       backdropTransitionOutTiming={durationMs}
-      deviceWidth={width}
-      deviceHeight={height}
+      deviceWidth={windowSize.width}
+      deviceHeight={windowSize.height}
       statusBarTranslucent
       style={styles.modal}
     >
@@ -104,7 +105,7 @@ export function Confirmation({
             style={styles.icon}
           />
           <AppText role="heading" variant="title" align="center">
-            {title}
+            {insertNoBreakSpaces(title, windowSize)}
           </AppText>
           {message ? (
             <AppText color="textSecondary" align="center">

@@ -7,7 +7,9 @@ import {
   type ScaledSize,
 } from 'react-native';
 import {
+  isNarrowWindow,
   MAX_INLINE_FONT_SCALE,
+  MAX_SHORT_TITLE_LENGTH,
   SPACING,
   TEXT_VARIANTS,
   type ColorName,
@@ -16,6 +18,7 @@ import {
   type Tone,
 } from '../constants';
 import { useThemedStyles } from '../hooks/useThemedStyles';
+import { insertNoBreakSpaces } from '../i18n/lineBreaks';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { ICON_TILE_SIZE, IconTile } from './IconTile';
@@ -24,14 +27,22 @@ import { StatusDot } from './StatusDot';
 import { Touchable } from './Touchable';
 
 export const ROW_PADDING = { horizontal: 14, vertical: 11 };
-// Below this width, a chip or value beside the subtitle would wrap most subtitles.
-const MIN_REGULAR_WIDTH = 375;
 
-function getAccessoryPlacement({ width, fontScale }: ScaledSize) {
-  if (fontScale > MAX_INLINE_FONT_SCALE) {
+/** In a narrow window, a chip or value beside both lines of text would wrap most of them. */
+function getAccessoryPlacement(
+  windowSize: ScaledSize,
+  title: string,
+  subtitle?: string,
+) {
+  if (windowSize.fontScale > MAX_INLINE_FONT_SCALE) {
     return 'belowText';
   }
-  return width / fontScale < MIN_REGULAR_WIDTH ? 'besideTitle' : 'besideText';
+  if (!isNarrowWindow(windowSize)) {
+    return 'besideText';
+  }
+  return subtitle && title.length > MAX_SHORT_TITLE_LENGTH
+    ? 'besideSubtitle'
+    : 'besideTitle';
 }
 
 interface ListRowProps extends AccessibilityProps {
@@ -84,7 +95,8 @@ export function ListRow({
   const leadingContent =
     leading ?? (icon && <IconTile icon={icon} tone={iconTone} />);
   const windowSize = useWindowDimensions();
-  const placement = getAccessoryPlacement(windowSize);
+  const placement = getAccessoryPlacement(windowSize, title, subtitle);
+  const isNarrow = isNarrowWindow(windowSize);
   const isStacked = placement === 'belowText';
   const subtitleLineHeight =
     TEXT_VARIANTS.caption.lineHeight * windowSize.fontScale;
@@ -110,29 +122,30 @@ export function ListRow({
   const content = (
     <>
       {leadingContent}
-      <View
-        style={[styles.text, placement === 'besideTitle' && styles.narrowText]}
-      >
+      <View style={[styles.text, isNarrow && styles.narrowText]}>
         <View style={styles.titleLine}>
           <AppText variant="bodyStrong" style={styles.text}>
-            {title}
+            {insertNoBreakSpaces(title, windowSize)}
           </AppText>
           {placement === 'besideTitle' && accessories}
         </View>
         {subtitle ? (
           <View style={styles.subtitleLine}>
-            {dotColor && (
-              <View style={[styles.dot, { height: subtitleLineHeight }]}>
-                <StatusDot color={dotColor} />
-              </View>
-            )}
-            <AppText
-              variant="caption"
-              color={subtitleColor}
-              style={styles.subtitle}
-            >
-              {subtitle}
-            </AppText>
+            <View style={styles.subtitleContent}>
+              {dotColor && (
+                <View style={[styles.dot, { height: subtitleLineHeight }]}>
+                  <StatusDot color={dotColor} />
+                </View>
+              )}
+              <AppText
+                variant="caption"
+                color={subtitleColor}
+                style={styles.subtitle}
+              >
+                {insertNoBreakSpaces(subtitle, windowSize)}
+              </AppText>
+            </View>
+            {placement === 'besideSubtitle' && accessories}
           </View>
         ) : null}
         {isStacked && (
@@ -151,7 +164,7 @@ export function ListRow({
         styles.row,
         hasCorners && ROW_CORNER_STYLES[position],
         hasShadow && styles.shadow,
-        placement === 'besideTitle' && styles.narrowRow,
+        isNarrow && styles.narrowRow,
         isStacked && styles.stackedRow,
       ]}
     >
@@ -221,7 +234,15 @@ const createStyles = (colors: ThemeColors) =>
     text: { flex: 1, minWidth: 0 },
     narrowText: { gap: 2 },
     titleLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-    subtitleLine: { flexDirection: 'row', gap: 5 },
+    subtitleLine: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      justifyContent: 'space-between',
+      columnGap: SPACING.sm,
+      rowGap: SPACING.xs,
+    },
+    subtitleContent: { flexShrink: 1, flexDirection: 'row', gap: 5 },
     dot: { justifyContent: 'center' },
     subtitle: { flexShrink: 1, minWidth: 0 },
     value: { maxWidth: '40%' },

@@ -1,4 +1,4 @@
-import type { TextStyle } from 'react-native';
+import type { ScaledSize, TextStyle } from 'react-native';
 
 export const TEXT_VARIANTS = {
   kioskDisplay: {
@@ -64,6 +64,16 @@ export type TextVariant = keyof typeof TEXT_VARIANTS;
 
 /** Above this scale, a chip or button moves below the text that it would leave too narrow. */
 export const MAX_INLINE_FONT_SCALE = 1.3;
+
+/** A title of more characters than this needs the full width of its row or card in a narrow window. */
+export const MAX_SHORT_TITLE_LENGTH = 20;
+
+const MIN_REGULAR_WIDTH = 375;
+
+/** Whether a line holds less text than it does at the default `fontScale` on a regular phone. */
+export function isNarrowWindow({ width, fontScale }: ScaledSize): boolean {
+  return width / fontScale < MIN_REGULAR_WIDTH;
+}
 
 /** Limit for a label in a bar of fixed width, such as a header, where it cannot wrap. */
 export const MAX_BAR_FONT_SCALE = 1.2;

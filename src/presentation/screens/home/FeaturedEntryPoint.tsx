@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { EntryPointSummary } from '../../../domain/api';
 import type { UnlockState } from '../../../domain/unlock';
 import {
@@ -17,6 +17,8 @@ import {
   ENTRY_POINT_ICONS,
   type GradientName,
   type IconName,
+  isNarrowWindow,
+  MAX_SHORT_TITLE_LENGTH,
   CORNER_RADIUS,
   SPACING,
   type ThemeColors,
@@ -24,8 +26,6 @@ import {
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { DoorOpenBar } from './DoorOpenBar';
 import { useEntryPointStatus } from './useEntryPointStatus';
-
-const LONG_NAME_LENGTH = 20;
 
 const APPEARANCES: Record<
   UnlockState['status'],
@@ -57,6 +57,9 @@ export function FeaturedEntryPoint({
   const isOnline = connectivity === 'online';
   const hasGradient = isOnline || resultIcon !== undefined;
   const color = hasGradient ? 'white' : 'text';
+  const isNarrow = isNarrowWindow(useWindowDimensions());
+  const hasLongName = entryPoint.name.length > MAX_SHORT_TITLE_LENGTH;
+  const hasTile = !(isNarrow && hasLongName);
 
   const content = (
     <>
@@ -65,9 +68,7 @@ export function FeaturedEntryPoint({
           <View style={styles.line}>
             <AppText
               role="heading"
-              variant={
-                entryPoint.name.length > LONG_NAME_LENGTH ? 'subtitle' : 'title'
-              }
+              variant={hasLongName ? 'subtitle' : 'title'}
               color={color}
               style={styles.shrinkable}
             >
@@ -96,13 +97,15 @@ export function FeaturedEntryPoint({
             </AppText>
           </View>
         </View>
-        <View style={[styles.tile, hasGradient && styles.tileOnGradient]}>
-          <Icon
-            name={resultIcon ?? ENTRY_POINT_ICONS[entryPoint.kind]}
-            size={28}
-            color={color}
-          />
-        </View>
+        {hasTile && (
+          <View style={[styles.tile, hasGradient && styles.tileOnGradient]}>
+            <Icon
+              name={resultIcon ?? ENTRY_POINT_ICONS[entryPoint.kind]}
+              size={28}
+              color={color}
+            />
+          </View>
+        )}
       </View>
       {unlock.status === 'open' ? (
         <DoorOpenBar

@@ -4,10 +4,8 @@ import {
   useWindowDimensions,
 } from 'react-native';
 import { Button, type ButtonVariant, IconButton } from '../../components';
-import { type IconName, MIN_TOUCH_SIZE } from '../../constants';
+import { type IconName, isNarrowWindow, MIN_TOUCH_SIZE } from '../../constants';
 import { useIsOffline } from '../../hooks/useIsOffline';
-
-const MIN_LABELLED_WIDTH = 375;
 
 interface TabActionProps {
   label: string;
@@ -25,7 +23,7 @@ export function TabAction({
   isLoading,
   ...actionProps
 }: TabActionProps) {
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = isNarrowWindow(useWindowDimensions());
   const isOffline = useIsOffline();
   const buttonProps = {
     ...actionProps,
@@ -33,7 +31,7 @@ export function TabAction({
     isDisabled: isDisabled || isOffline,
   };
 
-  if (width / fontScale >= MIN_LABELLED_WIDTH) {
+  if (!isNarrow) {
     return <Button size="compact" isLoading={isLoading} {...buttonProps} />;
   }
   return isLoading ? (
