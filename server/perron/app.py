@@ -1,7 +1,9 @@
 """The ASGI application: HTTP routes, with Socket.IO mounted beside them."""
 
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
+from functools import partial
 from importlib.metadata import version
 
 from fastapi import FastAPI
@@ -24,8 +26,12 @@ from perron.settings import Settings
 
 def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
     runtime = Runtime(settings, gateways)
+    phone_limit = asyncio.Semaphore(max(1, settings.database_pool_size // 2))
     socket_server = SocketServer(
-        runtime.context, runtime.publisher, authenticate_handshake, SOCKET_ROUTERS
+        runtime.context,
+        runtime.publisher,
+        partial(authenticate_handshake, phone_limit=phone_limit),
+        SOCKET_ROUTERS,
     )
 
     @asynccontextmanager

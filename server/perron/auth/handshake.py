@@ -1,5 +1,7 @@
 """Authentication of a Socket.IO handshake, and the rooms that each kind of peer joins."""
 
+import asyncio
+
 from pydantic import ValidationError
 
 from perron.auth.callers import KioskCaller, UserCaller
@@ -36,8 +38,9 @@ def _list_kiosk_rooms(caller: KioskCaller) -> list[str]:
 
 
 async def authenticate_handshake(
-    context: AppContext, socket_id: str, auth: object
+    context: AppContext, socket_id: str, auth: object, *, phone_limit: asyncio.Semaphore
 ) -> tuple[SocketPeer, list[str]]:
+    """Phones queue at `phone_limit`: thousands reconnect at once, and would exhaust the pool."""
     try:
         token = HandshakeAuth.model_validate(auth).token
     except ValidationError as error:
@@ -51,7 +54,8 @@ async def authenticate_handshake(
         controller_caller = await authenticate_controller(context, token)
         peer = SocketPeer(PeerKind.CONTROLLER, controller_caller.controller_id, socket_id)
         return peer, [rooms.get_controller_room(controller_caller.controller_id)]
-    user_caller = await authenticate_access_token(context, token)
+    async with phone_limit:
+        user_caller = await authenticate_access_token(context, token)
     peer = SocketPeer(PeerKind.USER, user_caller.user_session.id, socket_id)
     return peer, _list_user_rooms(user_caller)
 

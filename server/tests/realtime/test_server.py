@@ -1,6 +1,7 @@
 import asyncio
 from contextlib import suppress
 
+import psycopg
 import pytest
 
 from perron.models.kiosk import KioskStatus
@@ -9,6 +10,7 @@ from perron.realtime.rooms import get_user_room
 from perron.runtime import open_context
 from tests.support.factory import Login
 from tests.support.socket_client import HandshakeRefusedError
+from tests.support.waiting import wait_until
 
 
 @pytest.mark.parametrize("token", ["", "garbage", "kiosk_unknown", "controller_unknown", 7, None])
@@ -22,6 +24,21 @@ async def test_handshake_of_an_unpaired_kiosk_is_refused(connect_socket, factory
 
     with pytest.raises(HandshakeRefusedError, match="unauthorized"):
         await connect_socket(kiosk)
+
+
+async def test_kiosk_connects_while_more_phones_wait_than_the_pool_holds(
+    connect_socket, context, database_url, kiosk, resident, settings
+):
+    async with await psycopg.AsyncConnection.connect(database_url) as connection:
+        await connection.execute("LOCK TABLE user_sessions")
+        phones = asyncio.gather(
+            *(connect_socket(resident) for _ in range(settings.database_pool_size * 2))
+        )
+        await wait_until(lambda: context.database.engine.pool.checkedout() > 1)
+
+        kiosk_socket = await connect_socket(kiosk)
+
+    assert all(socket.client.connected for socket in [kiosk_socket, *await phones])
 
 
 async def test_clock_sync_returns_the_server_time(connect_socket, kiosk, clock):
