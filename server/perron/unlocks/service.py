@@ -19,7 +19,7 @@ from perron.unlocks.notices import notify_visitor_activity
 from perron.unlocks.outcomes import announce_outcome
 from perron.unlocks.requests import UnlockRequest, build_event, get_result
 from perron.unlocks.schemas import UnlockCommandEvent, UnlockReply
-from perron.unlocks.waiting import OutcomeQueue, subscribe_to_outcome, wait_for_outcome
+from perron.unlocks.waiting import poll_outcome, subscribe_to_outcome, wait_for_outcome
 
 
 @dataclass(frozen=True)
@@ -90,7 +90,7 @@ async def _send_and_wait(
         return event.reason
     if recorded.controller_id is None:
         # A repeat sends no command, so it learns the outcome from the row alone.
-        return await wait_for_outcome(context, OutcomeQueue(), event.id, event.pending_until)
+        return await poll_outcome(context, event.id, event.pending_until)
 
     command = UnlockCommandEvent(
         command_id=event.id,
@@ -98,9 +98,9 @@ async def _send_and_wait(
         open_duration_ms=open_duration_ms,
         code_id=event.code_id,
     )
-    with subscribe_to_outcome(context, recorded.controller_id, event.id) as outcomes:
+    with subscribe_to_outcome(context, recorded.controller_id, event.id) as outcome:
         await context.events.emit(command, [get_controller_room(recorded.controller_id)])
-        return await wait_for_outcome(context, outcomes, event.id, event.pending_until)
+        return await wait_for_outcome(context, outcome, event.id, event.pending_until)
 
 
 def _find_refusal_reason(context: AppContext, request: UnlockRequest) -> UnlockReason | None:

@@ -14,7 +14,7 @@ from perron.unlocks.outcomes import settle_event
 # Bounds the delay when the signal is lost, as during a Redis outage.
 ROW_POLL_INTERVAL_SECONDS = 1
 
-OutcomeQueue = asyncio.Queue[UnlockReason | None]
+OutcomeFuture = asyncio.Future[UnlockReason | None]
 
 
 async def publish_outcome(
@@ -26,35 +26,45 @@ async def publish_outcome(
 @contextmanager
 def subscribe_to_outcome(
     context: AppContext, controller_id: UUID, event_id: UUID
-) -> Iterator[OutcomeQueue]:
-    outcomes = OutcomeQueue()
+) -> Iterator[OutcomeFuture]:
+    outcome = OutcomeFuture()
 
-    async def queue_outcome(reason: str) -> None:
-        outcomes.put_nowait(UnlockReason(reason) if reason else None)
+    async def set_outcome(reason: str) -> None:
+        if not outcome.done():
+            outcome.set_result(UnlockReason(reason) if reason else None)
 
-    unsubscribe = context.signals.subscribe(_get_topic(controller_id, event_id), queue_outcome)
+    unsubscribe = context.signals.subscribe(_get_topic(controller_id, event_id), set_outcome)
     try:
-        yield outcomes
+        yield outcome
     finally:
         unsubscribe()
 
 
 async def wait_for_outcome(
-    context: AppContext, outcomes: OutcomeQueue, event_id: UUID, deadline: datetime
+    context: AppContext, outcome: OutcomeFuture, event_id: UUID, deadline: datetime
 ) -> UnlockReason | None:
     """Return why the door did not open, or None if it opened."""
+    # A task of its own, so that a stalled database cannot delay `outcome`.
+    polling = asyncio.create_task(poll_outcome(context, event_id, deadline))
+    try:
+        await asyncio.wait([outcome, polling], return_when=asyncio.FIRST_COMPLETED)
+        return outcome.result() if outcome.done() else polling.result()
+    finally:
+        polling.cancel()
+
+
+async def poll_outcome(
+    context: AppContext, event_id: UUID, deadline: datetime
+) -> UnlockReason | None:
+    """Return the row's reason once it is settled, by an acknowledgement or at `deadline`."""
     while (remaining_seconds := (deadline - context.clock.get_time()).total_seconds()) > 0:
-        with suppress(TimeoutError):
-            async with asyncio.timeout(min(remaining_seconds, ROW_POLL_INTERVAL_SECONDS)):
-                return await outcomes.get()
+        await asyncio.sleep(min(remaining_seconds, ROW_POLL_INTERVAL_SECONDS))
         # The command is still valid during a database outage, so the wait must continue.
         with suppress(*OUTAGE_ERRORS):
             async with context.open_read_session() as session:
                 event = await session.get_one(UnlockEvent, event_id)
             if event.pending_until is None:
                 return event.reason
-    if not outcomes.empty():
-        return outcomes.get_nowait()
     return await settle_timeout(context, event_id)
 
 

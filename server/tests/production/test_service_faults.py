@@ -1,8 +1,10 @@
 import asyncio
 
+import psycopg
 import pytest
 
 from perron.unlocks.waiting import ROW_POLL_INTERVAL_SECONDS
+from tests.production.cluster import UNLOCK_TIMEOUT_SECONDS
 from tests.production.entrance import wait_for_recovery
 
 pytestmark = pytest.mark.fault
@@ -131,6 +133,20 @@ async def test_slow_opening_is_reported_during_a_database_outage(cluster, entran
     entrance.door.link.acknowledgement_stall.set_active(False)
 
     assert (await unlock)["result"] == "success"
+
+
+async def test_slow_opening_is_reported_while_the_database_is_stalled(entrance, database_url):
+    entrance.door.link.acknowledgement_stall.set_active(True)
+    unlock = asyncio.create_task(entrance.unlock_door())
+    await wait_for_recovery(lambda: entrance.door.wiring.pulse_count)
+
+    async with await psycopg.AsyncConnection.connect(database_url) as connection:
+        await connection.execute("LOCK TABLE unlock_events")
+        await asyncio.sleep(ROW_POLL_INTERVAL_SECONDS * 1.5)
+        entrance.door.link.acknowledgement_stall.set_active(False)
+        reply = await asyncio.wait_for(unlock, UNLOCK_TIMEOUT_SECONDS)
+
+    assert reply["result"] == "success"
 
 
 async def test_sign_in_reports_an_smtp_outage_and_works_afterwards(cluster, client):
