@@ -68,6 +68,7 @@ class Settings(BaseSettings):
     door_open_seconds: PositiveFloat = 5
     socket_ping_interval_seconds: PositiveFloat = 20
     socket_ping_timeout_seconds: PositiveFloat = 10
+    handshake_queue_timeout_seconds: PositiveFloat = 5
     peer_check_interval_seconds: PositiveFloat = 300
     heartbeat_interval_seconds: PositiveFloat = 5
     presence_timeout_seconds: PositiveFloat = 14

@@ -14,7 +14,7 @@ from perron.auth.device_authentication import (
 from perron.auth.schemas import HandshakeAuth
 from perron.auth.user_authentication import authenticate_access_token, load_session_caller
 from perron.context import AppContext
-from perron.core.errors import UnauthorizedError
+from perron.core.errors import ServiceUnavailableError, UnauthorizedError
 from perron.realtime import rooms
 from perron.realtime.socket_router import PeerKind, SocketPeer
 
@@ -37,10 +37,25 @@ def _list_kiosk_rooms(caller: KioskCaller) -> list[str]:
     ]
 
 
+async def _authenticate_phone(
+    context: AppContext, token: str, phone_limit: asyncio.Semaphore
+) -> UserCaller:
+    """Queue at `phone_limit`: thousands of phones reconnect at once, and would exhaust the pool."""
+    try:
+        # Without a timeout, the queue fills with handshakes that their clients have abandoned.
+        async with asyncio.timeout(context.settings.handshake_queue_timeout_seconds):
+            await phone_limit.acquire()
+    except TimeoutError as error:
+        raise ServiceUnavailableError("Too many phones are connecting") from error
+    try:
+        return await authenticate_access_token(context, token)
+    finally:
+        phone_limit.release()
+
+
 async def authenticate_handshake(
     context: AppContext, socket_id: str, auth: object, *, phone_limit: asyncio.Semaphore
 ) -> tuple[SocketPeer, list[str]]:
-    """Phones queue at `phone_limit`: thousands reconnect at once, and would exhaust the pool."""
     try:
         token = HandshakeAuth.model_validate(auth).token
     except ValidationError as error:
@@ -54,8 +69,7 @@ async def authenticate_handshake(
         controller_caller = await authenticate_controller(context, token)
         peer = SocketPeer(PeerKind.CONTROLLER, controller_caller.controller_id, socket_id)
         return peer, [rooms.get_controller_room(controller_caller.controller_id)]
-    async with phone_limit:
-        user_caller = await authenticate_access_token(context, token)
+    user_caller = await _authenticate_phone(context, token, phone_limit)
     peer = SocketPeer(PeerKind.USER, user_caller.user_session.id, socket_id)
     return peer, _list_user_rooms(user_caller)
 

@@ -41,6 +41,21 @@ async def test_kiosk_connects_while_more_phones_wait_than_the_pool_holds(
     assert all(socket.client.connected for socket in [kiosk_socket, *await phones])
 
 
+@pytest.mark.settings(database_pool_size=2, handshake_queue_timeout_seconds=0.05)
+async def test_phone_is_refused_after_the_queue_timeout(
+    connect_socket, context, database_url, resident
+):
+    async with await psycopg.AsyncConnection.connect(database_url) as connection:
+        await connection.execute("LOCK TABLE user_sessions")
+        first_phone = asyncio.create_task(connect_socket(resident))
+        await wait_until(context.database.engine.pool.checkedout)
+
+        with pytest.raises(HandshakeRefusedError, match="service_unavailable"):
+            await asyncio.wait_for(connect_socket(resident), 5)
+
+    await first_phone
+
+
 async def test_clock_sync_returns_the_server_time(connect_socket, kiosk, clock):
     socket = await connect_socket(kiosk)
     clock.advance(days=3)
