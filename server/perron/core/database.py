@@ -46,8 +46,6 @@ class Database:
                 "connect_timeout": CONNECT_TIMEOUT_SECONDS,
                 "tcp_user_timeout": CONNECT_TIMEOUT_SECONDS * 1000,
                 "keepalives_idle": KEEPALIVE_IDLE_SECONDS,
-                # By default a connection plans a statement five times before preparing it.
-                "prepare_threshold": 0,
                 "options": (
                     f"-c timezone=UTC -c lock_timeout={lock_timeout_seconds}s "
                     f"-c idle_in_transaction_session_timeout={IDLE_TRANSACTION_TIMEOUT_SECONDS}s"
