@@ -59,10 +59,10 @@ StrongSecret = Annotated[SecretStr, AfterValidator(reject_weak_secret)]
 DatabaseUrl = Annotated[
     str, require_prefix("postgresql://", "postgres://", "postgresql+psycopg://")
 ]
-RedisUrl = Annotated[str, require_prefix("redis://", "rediss://")]
+RedisUrl = Annotated[str, require_prefix("redis://", "rediss://", "unix://")]
 StorageUrl = Annotated[str, require_prefix("file://", "s3://")]
 HttpUrl = Annotated[str, require_prefix("https://", "http://")]
-TurnUrl = Annotated[str, require_prefix("turn:", "turns:", "stun:")]
+TurnUrl = Annotated[str, require_prefix("turn:", "turns:", "stun:", "stuns:")]
 Sender = Annotated[str, AfterValidator(validate_sender)]
 Network = Annotated[str, AfterValidator(validate_network)]
 
