@@ -26,11 +26,11 @@ from perron.settings import Settings
 
 def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
     runtime = Runtime(settings, gateways)
-    phone_limit = asyncio.Semaphore(max(1, settings.database_pool_size // 2))
+    phone_semaphore = asyncio.Semaphore(max(1, settings.database_pool_size // 2))
     socket_server = SocketServer(
         runtime.context,
         runtime.publisher,
-        partial(authenticate_handshake, phone_limit=phone_limit),
+        partial(authenticate_handshake, phone_semaphore=phone_semaphore),
         SOCKET_ROUTERS,
     )
 

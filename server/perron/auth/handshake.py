@@ -38,23 +38,23 @@ def _list_kiosk_rooms(caller: KioskCaller) -> list[str]:
 
 
 async def _authenticate_phone(
-    context: AppContext, token: str, phone_limit: asyncio.Semaphore
+    context: AppContext, token: str, phone_semaphore: asyncio.Semaphore
 ) -> UserCaller:
-    """Queue at `phone_limit`: thousands of phones reconnect at once, and would exhaust the pool."""
+    """Hold `phone_semaphore`, since thousands of reconnecting phones would exhaust the pool."""
     try:
         # Without a timeout, the queue fills with handshakes that their clients have abandoned.
         async with asyncio.timeout(context.settings.handshake_queue_timeout_seconds):
-            await phone_limit.acquire()
+            await phone_semaphore.acquire()
     except TimeoutError as error:
         raise ServiceUnavailableError("Too many phones are connecting") from error
     try:
         return await authenticate_access_token(context, token)
     finally:
-        phone_limit.release()
+        phone_semaphore.release()
 
 
 async def authenticate_handshake(
-    context: AppContext, socket_id: str, auth: object, *, phone_limit: asyncio.Semaphore
+    context: AppContext, socket_id: str, auth: object, *, phone_semaphore: asyncio.Semaphore
 ) -> tuple[SocketPeer, list[str]]:
     try:
         token = HandshakeAuth.model_validate(auth).token
@@ -69,7 +69,7 @@ async def authenticate_handshake(
         controller_caller = await authenticate_controller(context, token)
         peer = SocketPeer(PeerKind.CONTROLLER, controller_caller.controller_id, socket_id)
         return peer, [rooms.get_controller_room(controller_caller.controller_id)]
-    user_caller = await _authenticate_phone(context, token, phone_limit)
+    user_caller = await _authenticate_phone(context, token, phone_semaphore)
     peer = SocketPeer(PeerKind.USER, user_caller.user_session.id, socket_id)
     return peer, _list_user_rooms(user_caller)
 

@@ -30,9 +30,9 @@ async def _run_and_log_error(operation: Awaitable[None]) -> None:
 
 
 @asynccontextmanager
-async def run_until_exit(loop: Coroutine[object, object, object]) -> AsyncIterator[None]:
-    """Run the endless coroutine `loop` as a task, and cancel it when the block exits."""
-    task = asyncio.create_task(loop)
+async def run_until_exit(coroutine: Coroutine[object, object, object]) -> AsyncIterator[None]:
+    """Run the non-terminating `coroutine` as a task, and cancel it when the block exits."""
+    task = asyncio.create_task(coroutine)
     try:
         yield
     finally:
